@@ -1,0 +1,6 @@
+from dev.demo.team import DemoTeam
+from watchpost.database import Session
+
+
+async def seed_accolades(session: Session, team: DemoTeam) -> None:
+    pass

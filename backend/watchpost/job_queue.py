@@ -1,0 +1,56 @@
+"""The producer side of Celery. A job is a service function, and its task name is its name."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import timedelta
+
+from celery import Celery
+
+from watchpost.database import Session
+from watchpost.settings import Settings
+
+# Receives a `Session`, then the string arguments given to `enqueue_job`.
+JobFunction = Callable[..., Awaitable[None]]
+
+
+@dataclass(frozen=True)
+class Job:
+    """A function that the worker runs on demand and, with an `interval`, periodically.
+
+    It must be idempotent, because a task is redelivered after a worker crash.
+    """
+
+    function: JobFunction
+    interval: timedelta | None = None
+
+
+def create_celery_app(settings: Settings) -> Celery:
+    celery_app = Celery("watchpost", broker=settings.redis_url, set_as_current=False)
+    celery_app.conf.update(
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_namespace}:",
+            "socket_connect_timeout": 2,
+            "max_retries": 0,
+        },
+        broker_connection_max_retries=None,
+        task_acks_late=True,
+        task_ignore_result=True,
+        task_publish_retry=False,
+        worker_hijack_root_logger=False,
+        worker_prefetch_multiplier=1,
+    )
+    return celery_app
+
+
+def enqueue_job(session: Session, function: JobFunction, *arguments: str) -> None:
+    """Ask the worker to run `function` after the commit.
+
+    The request is lost while Redis is down, so work that must happen is also stored as a row
+    that a periodic job polls for.
+    """
+
+    async def send_task() -> None:
+        await asyncio.to_thread(session.runtime.celery_app.send_task, function.__name__, arguments)
+
+    session.call_after_commit(send_task)

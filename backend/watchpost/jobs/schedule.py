@@ -1,0 +1,3 @@
+from watchpost.job_queue import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,10 @@
+"""The production API: `uvicorn watchpost.main:app`."""
+
+from watchpost.app import create_app
+from watchpost.gateways.production import create_production_gateways
+from watchpost.logs import configure_logging
+from watchpost.settings import Settings
+
+configure_logging()
+settings = Settings()
+app = create_app(settings, create_production_gateways(settings))

@@ -1,0 +1,98 @@
+"""Lookups of memberships that every domain uses."""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterable
+from uuid import UUID
+
+from sqlmodel import col, select
+
+from watchpost.database import Session
+from watchpost.errors import NotFoundError
+from watchpost.models.members import LEADER_ROLES, Membership, MembershipCampus, MembershipStatus
+from watchpost.schemas.members import PersonRead, TeammateRead
+from watchpost.services.actor import Actor
+from watchpost.services.records import get_records
+
+
+def build_person(membership: Membership) -> PersonRead:
+    return PersonRead(
+        id=membership.id, name=membership.name, photo_url=build_photo_url(membership.photo_id)
+    )
+
+
+def build_photo_url(photo_id: UUID | None) -> str | None:
+    return f"/media/{photo_id}" if photo_id else None
+
+
+async def load_people(
+    session: Session, membership_ids: Iterable[UUID | None]
+) -> dict[UUID, PersonRead]:
+    """Load names and photos with one query. The ids must come from church-scoped rows."""
+    distinct_ids = {membership_id for membership_id in membership_ids if membership_id}
+    if not distinct_ids:
+        return {}
+    rows = await session.exec(
+        select(Membership.id, Membership.name, Membership.photo_id).where(
+            col(Membership.id).in_(distinct_ids)
+        )
+    )
+    return {
+        membership_id: PersonRead(id=membership_id, name=name, photo_url=build_photo_url(photo_id))
+        for membership_id, name, photo_id in rows
+    }
+
+
+async def get_teammates(
+    session: Session, actor: Actor, membership_ids: Collection[UUID]
+) -> list[Membership]:
+    """Load active or invited members that a request names."""
+    memberships = await get_records(session, actor, Membership, membership_ids)
+    for membership in memberships:
+        if membership.status == MembershipStatus.DEACTIVATED:
+            raise NotFoundError(f"Membership {membership.id} is deactivated.")
+    return memberships
+
+
+async def list_teammates(session: Session, actor: Actor) -> list[TeammateRead]:
+    memberships = await session.exec(
+        select(Membership)
+        .where(
+            Membership.church_id == actor.church.id,
+            Membership.status != MembershipStatus.DEACTIVATED,
+        )
+        .order_by(Membership.name)
+    )
+    return [
+        TeammateRead(
+            **dict(build_person(membership)),
+            has_joined=membership.status == MembershipStatus.ACTIVE,
+        )
+        for membership in memberships
+    ]
+
+
+async def list_active_member_ids(
+    session: Session, church_id: UUID, *, campus_id: UUID | None = None, leaders_only: bool = False
+) -> list[UUID]:
+    statement = select(Membership.id).where(
+        Membership.church_id == church_id, Membership.status == MembershipStatus.ACTIVE
+    )
+    if campus_id:
+        statement = statement.join(MembershipCampus).where(MembershipCampus.campus_id == campus_id)
+    if leaders_only:
+        statement = statement.where(col(Membership.role).in_(LEADER_ROLES))
+    return list(await session.exec(statement))
+
+
+async def load_campus_ids(
+    session: Session, membership_ids: Collection[UUID]
+) -> defaultdict[UUID, list[UUID]]:
+    rows = await session.exec(
+        select(MembershipCampus.membership_id, MembershipCampus.campus_id).where(
+            col(MembershipCampus.membership_id).in_(membership_ids)
+        )
+    )
+    campus_ids = defaultdict(list)
+    for membership_id, campus_id in rows:
+        campus_ids[membership_id].append(campus_id)
+    return campus_ids
