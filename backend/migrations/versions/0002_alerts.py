@@ -50,6 +50,7 @@ def create_tables() -> None:
             nullable=False,
         ),
         sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("is_drill", sa.Boolean(), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["membership_id"], ["membership.id"], name=op.f("fk_alert_record_membership_id")

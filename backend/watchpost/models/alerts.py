@@ -35,4 +35,5 @@ class AlertRecord(Record, table=True):
     body: str
     subject: AlertSubject
     subject_id: UUID | None
+    is_drill: bool = False
     read_at: datetime | None = None

@@ -13,6 +13,7 @@ class AlertContent(Schema):
     body: str
     subject: AlertSubject
     subject_id: UUID | None
+    is_drill: bool = False
 
 
 class AlertCreated(ServerEvent, AlertContent):
