@@ -23,3 +23,5 @@ class MemberAccolade(Record, table=True):
     granted_on: date
     # The last day on which the accolade is valid.
     expires_on: date | None = None
+    # The church's date on which the latest expiry alert was created.
+    expiry_alerted_on: date | None = None
