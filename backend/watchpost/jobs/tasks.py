@@ -1,3 +1,6 @@
-from watchpost.job_queue import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from watchpost.job_queue import Job
+from watchpost.services.tasks.alerts import create_task_due_alerts
+
+JOBS = [Job(create_task_due_alerts, interval=timedelta(minutes=1))]
