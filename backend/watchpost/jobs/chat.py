@@ -1,3 +1,6 @@
-from watchpost.job_queue import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from watchpost.job_queue import Job
+from watchpost.services.chat.alerts import create_chat_alerts
+
+JOBS = [Job(create_chat_alerts, interval=timedelta(seconds=15))]

@@ -29,6 +29,12 @@ async def emit_to_members(
     session: Session, event: ServerEvent, *membership_conditions: ColumnElement[bool]
 ) -> None:
     """Emit to every device of the active memberships that match `membership_conditions`."""
+    emit_to_devices(session, await list_device_session_ids(session, *membership_conditions), event)
+
+
+async def list_device_session_ids(
+    session: Session, *membership_conditions: ColumnElement[bool]
+) -> list[UUID]:
     if not membership_conditions:
         raise ValueError("membership_conditions must not be empty")
     device_session_ids = await session.exec(
@@ -36,7 +42,7 @@ async def emit_to_members(
         .join(Membership, col(Membership.user_id) == DeviceSession.user_id)
         .where(Membership.status == MembershipStatus.ACTIVE, *membership_conditions)
     )
-    emit_to_devices(session, device_session_ids.all(), event)
+    return list(device_session_ids)
 
 
 async def emit_data_changed(session: Session, church_id: UUID, *topics: Topic) -> None:
