@@ -1,3 +1,6 @@
-from watchpost.job_queue import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from watchpost.job_queue import Job
+from watchpost.services.accolade_expiry import send_accolade_expiry_alerts
+
+JOBS = [Job(send_accolade_expiry_alerts, interval=timedelta(hours=1))]

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from watchpost.models.members import MembershipStatus, Role
+from watchpost.schemas.accolades import HeldAccoladeRead
 from watchpost.schemas.base import EmailAddress, Name, PhoneNumber, Schema, limit_text
 
 CampusIds = Annotated[list[UUID], Field(min_length=1, max_length=100)]
@@ -34,6 +35,7 @@ class MemberRead(PersonRead):
     role: Role
     status: MembershipStatus
     campus_ids: list[UUID]
+    accolades: list[HeldAccoladeRead]
     # Present for admins only.
     invite: InviteRead | None
 

@@ -52,11 +52,13 @@ class ShiftProfile:
     last_day: date
     required_accolades: Sequence[Accolade]
 
+    def shares_day(self, other: "ShiftProfile") -> bool:
+        return self.first_day <= other.last_day and other.first_day <= self.last_day
+
     def overlaps(self, other: "ShiftProfile") -> bool:
         # Datetimes of one zone compare by wall time, which repeats when the clocks go back.
         return (
-            self.first_day <= other.last_day
-            and other.first_day <= self.last_day
+            self.shares_day(other)
             and self.starts_at.timestamp() < other.ends_at.timestamp()
             and other.starts_at.timestamp() < self.ends_at.timestamp()
         )
@@ -73,6 +75,9 @@ class PersonProfile:
     monthly_maximum: int | None = None
     # By shift id: undeclined assignments, and those from `record_assignment`.
     shifts: dict[UUID, ShiftProfile] = field(default_factory=dict)
+
+    def serves_on_day_of(self, shift: ShiftProfile) -> bool:
+        return any(shift.shares_day(other) for other in self.shifts.values())
 
     def record_assignment(self, shift: ShiftProfile) -> None:
         """Count `shift` in later checks. Nothing is stored."""

@@ -17,6 +17,7 @@ from watchpost.schemas.base import Name, Page, Topic
 from watchpost.schemas.members import InviteRead, MemberRead, MemberUpdate
 from watchpost.services.actor import Actor
 from watchpost.services.audit import record_audit_entry
+from watchpost.services.held_accolades import load_held_accolades
 from watchpost.services.pagination import Ordering, PageRequest, fetch_page
 from watchpost.services.people import build_person, load_campus_ids
 from watchpost.services.records import acquire_lock, get_record, get_records
@@ -133,7 +134,9 @@ async def emit_member_changed(session: Session, membership: Membership) -> None:
 async def build_members(
     session: Session, actor: Actor, memberships: Sequence[Membership]
 ) -> list[MemberRead]:
-    campus_ids = await load_campus_ids(session, [membership.id for membership in memberships])
+    membership_ids = [membership.id for membership in memberships]
+    campus_ids = await load_campus_ids(session, membership_ids)
+    accolades = await load_held_accolades(session, actor.church, membership_ids)
     return [
         MemberRead(
             **dict(build_person(membership)),
@@ -142,6 +145,7 @@ async def build_members(
             role=membership.role,
             status=membership.status,
             campus_ids=campus_ids[membership.id],
+            accolades=accolades[membership.id],
             invite=_build_invite(actor, membership),
         )
         for membership in memberships
