@@ -48,7 +48,8 @@ def _build_event_schemas(name: str, models: Mapping[str, type[BaseModel]]) -> di
         model.__name__: (model, Field(alias=event_name))
         for event_name, model in sorted(models.items())
     }
-    events_schema = create_model(name, **fields).model_json_schema(
+    events_model = create_model(name, **fields)
+    events_schema = events_model.model_json_schema(
         ref_template="#/components/schemas/{model}", mode="serialization"
     )
     return {**events_schema.pop("$defs"), name: events_schema}
