@@ -5,6 +5,7 @@ from uuid import UUID
 
 from watchpost.gateways import Gateways
 from watchpost.gateways.mail import Mail, MailDeliveryError
+from watchpost.gateways.push import PushFailure, PushPayload, PushRecipient
 from watchpost.gateways.storage import DirectoryStorage
 from watchpost.models.churches import AlertKind
 from watchpost.settings import Settings
@@ -32,18 +33,29 @@ class FakeMailer:
 @dataclass(frozen=True)
 class RecordedPush:
     user_id: UUID
+    token: str
     kind: AlertKind
-    payload: dict[str, str]
+    payload: PushPayload
 
 
 class FakePushGateway:
+    """Logs each push and keeps it in memory."""
+
     def __init__(self) -> None:
         self.sent: list[RecordedPush] = []
+        self.failures_by_token: dict[str, PushFailure] = {}
 
     async def send(
-        self, user_ids: Sequence[UUID], kind: AlertKind, payload: dict[str, str]
-    ) -> None:
-        self.sent.extend(RecordedPush(user_id, kind, payload) for user_id in user_ids)
+        self, recipients: Sequence[PushRecipient], kind: AlertKind, payload: PushPayload
+    ) -> dict[PushRecipient, PushFailure]:
+        failures = {}
+        for recipient in recipients:
+            if recipient.token in self.failures_by_token:
+                failures[recipient] = self.failures_by_token[recipient.token]
+            else:
+                self.sent.append(RecordedPush(recipient.user_id, recipient.token, kind, payload))
+                logger.info("Push to user %s: %s", recipient.user_id, payload.title)
+        return failures
 
 
 def create_fake_gateways(settings: Settings) -> Gateways:

@@ -1,14 +1,19 @@
 """The producer side of Celery. A job is a service function, and its task name is its name."""
 
 import asyncio
+import logging
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import partial
 
 from celery import Celery
 
 from watchpost.database import Session
+from watchpost.logs import log_exception
 from watchpost.settings import Settings
+
+logger = logging.getLogger(__name__)
 
 # Receives a `Session`, then the string arguments given to `enqueue_job`.
 JobFunction = Callable[..., Awaitable[None]]
@@ -31,6 +36,7 @@ def create_celery_app(settings: Settings) -> Celery:
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_namespace}:",
             "socket_connect_timeout": 2,
+            "socket_timeout": 10,
             "max_retries": 0,
         },
         broker_connection_max_retries=None,
@@ -44,13 +50,29 @@ def create_celery_app(settings: Settings) -> Celery:
 
 
 def enqueue_job(session: Session, function: JobFunction, *arguments: str) -> None:
-    """Ask the worker to run `function` after the commit.
+    """Ask the worker to run `function` after the commit, once however often it is asked.
 
     The request is lost while Redis is down, so work that must happen is also stored as a row
     that a periodic job polls for.
     """
+    enqueued_calls = session.info.setdefault("enqueued_calls", set())
+    if (function, arguments) not in enqueued_calls:
+        enqueued_calls.add((function, arguments))
+        send_task = partial(session.runtime.celery_app.send_task, function.__name__, arguments)
+        start_after_commit(session, partial(asyncio.to_thread, send_task))
 
-    async def send_task() -> None:
-        await asyncio.to_thread(session.runtime.celery_app.send_task, function.__name__, arguments)
 
-    session.call_after_commit(send_task)
+def start_after_commit(session: Session, function: Callable[[], Awaitable[object]]) -> None:
+    """Run `function` in this process, concurrently with the other after-commit callbacks."""
+
+    async def run_function() -> None:
+        try:
+            await function()
+        except Exception as error:
+            log_exception(logger, "Background task failed", error)
+
+    async def start_task() -> None:
+        session.runtime.start_background_task(run_function())
+
+    # The callbacks run in order, and an earlier one may be waiting for Redis.
+    session.after_commit_callbacks.insert(0, start_task)

@@ -1,9 +1,9 @@
 """Configuration, read from environment variables."""
 
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import Field, HttpUrl, SecretStr
+from pydantic import Field, HttpUrl, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -36,4 +36,14 @@ class GatewaySettings(BaseSettings):
     smtp_password: SecretStr | None = None
     smtp_ca_file: Path | None = None
     mail_from: str
+    # Gorush's push endpoint, such as `https://relay.example.org/api/push`. It reports failed and
+    # unregistered tokens only with `core.sync: true`.
     push_relay_url: HttpUrl | None = None
+    # The iOS app's bundle identifier, which APNs takes as the topic.
+    push_ios_bundle_id: str | None = None
+
+    @model_validator(mode="after")
+    def require_bundle_id_with_relay(self) -> Self:
+        if self.push_relay_url and not self.push_ios_bundle_id:
+            raise ValueError("PUSH_IOS_BUNDLE_ID is required when PUSH_RELAY_URL is set")
+        return self

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import ARRAY, Column, Index, Uuid, text
 from sqlmodel import Field
 
 from watchpost.models.base import Record
@@ -25,11 +25,25 @@ class AlertSubject(StrEnum):
     SCHEDULE = "schedule"
 
 
-class AlertRecord(Record, table=True):
-    __tablename__ = "alert_record"
-    __table_args__ = (Index(None, "membership_id", "created_at", "id"),)
+# A literal, because the planner cannot match a bound parameter to a partial index.
+IS_IN_INBOX = text("kind <> 'CHAT'")
 
-    membership_id: UUID = Field(foreign_key="membership.id")
+
+class AlertRecord(Record, table=True):
+    """One recipient's copy of an alert.
+
+    The copies share `id`, so one socket event and one push payload serve all recipients.
+    """
+
+    __tablename__ = "alert_record"
+    __table_args__ = (
+        Index(None, "membership_id", "created_at", "id", postgresql_where=IS_IN_INBOX),
+        Index(None, "membership_id", postgresql_where=text(f"{IS_IN_INBOX} AND read_at IS NULL")),
+        Index(None, "subject_id", postgresql_where=IS_IN_INBOX),
+        Index(None, "delivery_due_at", postgresql_where=text("delivery_due_at IS NOT NULL")),
+    )
+
+    membership_id: UUID = Field(foreign_key="membership.id", primary_key=True)
     kind: AlertKind
     title: str
     body: str
@@ -37,3 +51,9 @@ class AlertRecord(Record, table=True):
     subject_id: UUID | None
     is_drill: bool = False
     read_at: datetime | None = None
+    # When to next try the push or the e-mail; None once it is delivered or dropped.
+    delivery_due_at: datetime | None = None
+    # The `DeviceSession` ids that an earlier, partly failed attempt reached.
+    delivered_device_ids: list[UUID] = Field(
+        default_factory=list, sa_column=Column(ARRAY(Uuid), nullable=False)
+    )

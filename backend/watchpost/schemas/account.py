@@ -27,3 +27,7 @@ class AccountRead(Schema):
 class AccountUpdate(Schema):
     display_name: Name
     phone: PhoneNumber | None = None
+
+
+class ProfilePhotoUpdate(Schema):
+    media_id: UUID

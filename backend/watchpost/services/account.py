@@ -1,14 +1,21 @@
-from sqlmodel import select
+from uuid import UUID
+
+from sqlmodel import col, select
 
 from watchpost.database import Session
+from watchpost.models.media import MediaPurpose
 from watchpost.models.members import Membership, MembershipStatus
 from watchpost.models.users import User
-from watchpost.realtime.emit import emit_data_changed
+from watchpost.realtime.emit import emit_data_changed, emit_to_members
 from watchpost.schemas.account import AccountRead, AccountUpdate, OwnMembershipRead
 from watchpost.schemas.base import Topic
 from watchpost.schemas.churches import ChurchRead
+from watchpost.schemas.members import PersonRead
+from watchpost.schemas.realtime import DataChanged
 from watchpost.services.actor import Actor, Caller
+from watchpost.services.media import attach_media, detach_media, require_upload_permission
 from watchpost.services.people import build_person, load_campus_ids
+from watchpost.services.records import get_record
 
 
 async def read_account(session: Session, user: User, actor: Actor | None) -> AccountRead:
@@ -28,8 +35,39 @@ async def update_account(session: Session, caller: Caller, update: AccountUpdate
         caller.actor.membership.name = update.display_name
         if update.phone is not None:
             caller.actor.membership.phone = update.phone
-        await emit_data_changed(session, caller.actor.church.id, Topic.MEMBERS)
+        await _emit_profile_changed(session, caller.actor)
     return await read_account(session, caller.user, caller.actor)
+
+
+async def set_profile_photo(session: Session, actor: Actor, media_id: UUID) -> PersonRead:
+    require_upload_permission(actor, MediaPurpose.PROFILE)
+    return await _replace_photo(session, actor, media_id)
+
+
+async def remove_profile_photo(session: Session, actor: Actor) -> PersonRead:
+    return await _replace_photo(session, actor, None)
+
+
+async def emit_own_data_changed(session: Session, actor: Actor, *topics: Topic) -> None:
+    """Make the actor's own open apps refetch `topics`."""
+    await emit_to_members(session, DataChanged(topics=list(topics)), col(Membership.id) == actor.id)
+
+
+async def _replace_photo(session: Session, actor: Actor, media_id: UUID | None) -> PersonRead:
+    membership = await get_record(session, actor, Membership, actor.id, lock=True)
+    if media_id != membership.photo_id:
+        if media_id:
+            await attach_media(session, actor, [media_id], MediaPurpose.PROFILE)
+        if membership.photo_id:
+            await detach_media(session, [membership.photo_id])
+        membership.photo_id = media_id
+        await _emit_profile_changed(session, actor)
+    return build_person(membership)
+
+
+async def _emit_profile_changed(session: Session, actor: Actor) -> None:
+    await emit_own_data_changed(session, actor, Topic.ACCOUNT)
+    await emit_data_changed(session, actor.church.id, Topic.MEMBERS)
 
 
 async def _read_own_membership(session: Session, actor: Actor) -> OwnMembershipRead:
