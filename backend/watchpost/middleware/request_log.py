@@ -1,5 +1,6 @@
 import logging
 import time
+from uuid import uuid4
 
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -7,14 +8,14 @@ from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from watchpost.errors import InternalError, UnavailableError
-from watchpost.logs import log_exception
+from watchpost.logs import log_context, log_exception
 from watchpost.middleware.error_responses import build_error_response
 
 logger = logging.getLogger(__name__)
 
 
 class RequestLogMiddleware:
-    """Logs each request by its route template, and answers unhandled errors."""
+    """Gives each request an id, logs it by its route template, and answers unhandled errors."""
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app
@@ -23,6 +24,17 @@ class RequestLogMiddleware:
         if scope["type"] != "http":
             await self._app(scope, receive, send)
             return
+        # Never taken from the request, where a client could put any text.
+        request_id = uuid4().hex
+        context_token = log_context.set({"request_id": request_id})
+        try:
+            await self._handle_request(scope, receive, send, request_id)
+        finally:
+            log_context.reset(context_token)
+
+    async def _handle_request(
+        self, scope: Scope, receive: Receive, send: Send, request_id: str
+    ) -> None:
         started_at = time.perf_counter()
         status_code = None
 
@@ -30,8 +42,10 @@ class RequestLogMiddleware:
             nonlocal status_code
             if message["type"] == "http.response.start":
                 status_code = message["status"]
+                headers = MutableHeaders(scope=message)
+                headers["X-Request-ID"] = request_id
                 # The phone's HTTP cache is unencrypted and outlives a sign-out.
-                MutableHeaders(scope=message)["Cache-Control"] = "no-store"
+                headers["Cache-Control"] = "no-store"
             await send(message)
 
         try:
@@ -44,6 +58,10 @@ class RequestLogMiddleware:
                     UnavailableError() if is_outage else InternalError()
                 )
                 await response(scope, receive, send_and_record)
-        route_template = getattr(scope.get("route"), "path", "unmatched")
-        duration_ms = (time.perf_counter() - started_at) * 1000
-        logger.info("%s %s %s %.1fms", scope["method"], route_template, status_code, duration_ms)
+        fields = {
+            "method": scope["method"],
+            "route": getattr(scope.get("route"), "path", "unmatched"),
+            "status": status_code,
+            "duration_ms": round((time.perf_counter() - started_at) * 1000, 1),
+        }
+        logger.info("Request ended", extra={"fields": fields})
