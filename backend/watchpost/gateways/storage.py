@@ -33,6 +33,12 @@ class DirectoryStorage:
                 target.flush()
                 os.fsync(target.fileno())
             staging_path.replace(self.get_path(media_id))
+        # The rename survives a power loss only once the directory is synced too.
+        directory_descriptor = os.open(self._directory, os.O_RDONLY)
+        try:
+            os.fsync(directory_descriptor)
+        finally:
+            os.close(directory_descriptor)
 
     def delete(self, media_id: UUID) -> None:
         self.get_path(media_id).unlink(missing_ok=True)

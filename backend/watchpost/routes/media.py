@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Request
 from fastapi.responses import FileResponse
 from starlette.datastructures import UploadFile
+from starlette.types import Message
 
 from watchpost.errors import InvalidInputError
 from watchpost.models.media import MediaPurpose
@@ -45,10 +46,8 @@ async def upload_media(
     async with runtime.begin_transaction() as session:
         actor = (await authenticate_token(session, token)).require_actor()
     media.require_upload_permission(actor, purpose)
-    body_byte_count = int(request.headers.get("content-length", 0))
-    media.require_size_within_limit(purpose, body_byte_count - MULTIPART_OVERHEAD_BYTES)
 
-    async with request.form(max_files=1, max_fields=0) as form:
+    async with _limit_request_body(request, purpose).form(max_files=1, max_fields=0) as form:
         upload = form.get("file")
         if not isinstance(upload, UploadFile):
             raise InvalidInputError("The multipart body must have a part named file.")
@@ -62,3 +61,22 @@ async def download_media(session: Transaction, actor: MemberActor, media_id: UUI
     """Serves profile photos and resource files. Other files are served by what they belong to."""
     stored_media = await media.get_church_wide_media(session, actor, media_id)
     return build_media_response(session, stored_media)
+
+
+def _limit_request_body(request: Request, purpose: MediaPurpose) -> Request:
+    """Refuse an oversized body by its Content-Length or, if it is chunked, as it arrives."""
+    declared_byte_count = int(request.headers.get("content-length", 0))
+    media.require_size_within_limit(purpose, declared_byte_count - MULTIPART_OVERHEAD_BYTES)
+    received_byte_count = 0
+
+    async def receive_within_limit() -> Message:
+        nonlocal received_byte_count
+        message = await request.receive()
+        if message["type"] == "http.disconnect":
+            # A cancelled upload is routine, and must not be logged as a server error.
+            raise InvalidInputError("The client disconnected before the end of the body.")
+        received_byte_count += len(message.get("body", b""))
+        media.require_size_within_limit(purpose, received_byte_count - MULTIPART_OVERHEAD_BYTES)
+        return message
+
+    return Request(request.scope, receive_within_limit)

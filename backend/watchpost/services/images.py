@@ -4,7 +4,7 @@ import io
 from dataclasses import dataclass
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from watchpost.errors import ApiError
 
@@ -39,16 +39,34 @@ def normalize_image(source: IO[bytes]) -> NormalizedImage:
         with Image.open(source, formats=ACCEPTED_FORMATS) as original:
             if original.width * original.height > MAX_MEGAPIXELS * 1_000_000:
                 raise TooManyPixelsError
-            original.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
-            upright = ImageOps.exif_transpose(original).convert("RGBA")
+            scaled = _scale_image(original)
+            orientation = original.getexif().get(ExifTags.Base.Orientation, 1)
     except Image.DecompressionBombError as error:
         raise TooManyPixelsError from error
-    except (OSError, ValueError, SyntaxError) as error:
+    except TooManyPixelsError:
+        raise
+    except Exception as error:
+        # Pillow's parsers report malformed input with many unrelated exception types.
         raise UnsupportedFileError from error
 
     # A new image inherits only pixels: no EXIF, XMP or comment.
-    canvas = Image.new("RGB", upright.size, "white")
-    canvas.paste(upright, mask=upright)
+    canvas = Image.new("RGB", scaled.size, "white")
+    canvas.paste(scaled, mask=scaled)
+    # Transposing the original would serialize its other tags, which fails on a malformed one.
+    canvas.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(canvas, in_place=True)
     output = io.BytesIO()
     canvas.save(output, "JPEG", quality=JPEG_QUALITY)
     return NormalizedImage(output.getvalue(), canvas.width, canvas.height)
+
+
+def _scale_image(image: Image.Image) -> Image.Image:
+    """Decode `image` to RGBA within `MAX_SIDE_PIXELS`, with at least one pixel on each side."""
+    scale = min(1, MAX_SIDE_PIXELS / max(image.size))
+    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
+    # Makes the JPEG decoder skip the detail that the resize would discard.
+    image.draft(None, size)
+    if image.mode == "I;16":
+        # `convert` clips 16-bit samples instead of scaling them.
+        image = image.point(lambda sample: sample / 256)
+    return image.convert("RGBA").resize(size, reducing_gap=3)

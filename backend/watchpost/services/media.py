@@ -3,6 +3,7 @@
 import asyncio
 import io
 from collections.abc import Collection
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from functools import partial
 from typing import IO
@@ -13,7 +14,7 @@ from sqlmodel import col, delete, update
 
 from watchpost.clock import get_now
 from watchpost.database import Session
-from watchpost.errors import ApiError, NotFoundError, TooLargeError
+from watchpost.errors import ApiError, IdConflictError, NotFoundError, TooLargeError
 from watchpost.models.media import Media, MediaPurpose
 from watchpost.services.actor import Actor
 from watchpost.services.images import UnsupportedFileError, normalize_image
@@ -25,6 +26,8 @@ MAX_PDF_BYTES = 50 * MEGABYTE
 MAX_VIDEO_BYTES = 500 * MEGABYTE
 UNATTACHED_LIFETIME = timedelta(days=30)
 
+# Bounds memory: an image at the pixel limit decodes to hundreds of megabytes.
+_IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=2)
 _MAX_BYTES = {
     MediaPurpose.RESOURCE_PDF: MAX_PDF_BYTES,
     MediaPurpose.RESOURCE_VIDEO: MAX_VIDEO_BYTES,
@@ -70,17 +73,22 @@ def require_size_within_limit(purpose: MediaPurpose, byte_count: int) -> None:
 async def store_media(
     session: Session, actor: Actor, media_id: UUID, purpose: MediaPurpose, source: IO[bytes]
 ) -> Media:
-    if retried_media := await find_retried_create(session, actor, Media, media_id):
-        return retried_media
+    # The file is processed before the first query, so that it holds no database connection.
     require_size_within_limit(purpose, source.seek(0, io.SEEK_END))
     source.seek(0)
     width = height = None
     if purpose in _DOCUMENT_TYPES:
         content_type = _detect_document_type(purpose, source)
     else:
-        image = await asyncio.to_thread(normalize_image, source)
+        loop = asyncio.get_running_loop()
+        image = await loop.run_in_executor(_IMAGE_EXECUTOR, normalize_image, source)
         source, content_type = io.BytesIO(image.jpeg), "image/jpeg"
         width, height = image.width, image.height
+
+    if retried_media := await find_retried_create(session, actor, Media, media_id):
+        if retried_media.purpose != purpose:
+            raise IdConflictError
+        return retried_media
     await asyncio.to_thread(session.runtime.gateways.storage.save, media_id, source)
     media = Media(
         id=media_id,
