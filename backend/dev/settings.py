@@ -15,3 +15,5 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("development-only-key-that-protects-nothing")
     media_directory: Path = Path(tempfile.gettempdir()) / "watchpost-dev-media"
     database_pool_size: int = 5
+    # The browser preview that Expo serves.
+    cors_origins: list[str] = ["http://localhost:8081"]  # noqa: RUF012

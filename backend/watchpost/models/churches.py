@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ARRAY, Column, Index, Text
 from sqlmodel import Field
 
-from watchpost.clock import get_now
+from watchpost.clock import get_now, get_utc_offset_minutes
 from watchpost.models.base import ChurchRecord, Record
 
 
@@ -37,6 +37,10 @@ class Church(Record, table=True):
     @property
     def zone(self) -> ZoneInfo:
         return ZoneInfo(self.time_zone)
+
+    @property
+    def utc_offset_minutes(self) -> int:
+        return get_utc_offset_minutes(self.time_zone)
 
     def to_local(self, instant: datetime) -> datetime:
         """Give `instant` the church's offset, as every time in a response has."""

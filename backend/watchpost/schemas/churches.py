@@ -31,6 +31,8 @@ class ChurchRead(Schema):
     id: UUID
     name: str
     time_zone: str
+    # The current offset, from which the app knows the church's "today" without zone data.
+    utc_offset_minutes: int
     allow_profile_photos: bool
     share_reports_team_wide: bool
     alert_kinds: list[AlertKind]
