@@ -2,6 +2,7 @@ from tests.access.table import Call, Level, add_row, add_static_row
 from tests.factories.alerts import alert_people, build_announcement, list_inbox, post_announcement
 from tests.factories.media import upload_file
 
+add_static_row("read_home", Level.MEMBER)
 add_static_row("list_alerts", Level.MEMBER)
 add_static_row("count_unread_alerts", Level.MEMBER)
 add_static_row("mark_all_alerts_read", Level.MEMBER)
