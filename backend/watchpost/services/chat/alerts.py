@@ -5,7 +5,7 @@ socket is no such evidence, because on a weak signal it outlives the phone's con
 """
 
 import asyncio
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import case, func
@@ -35,12 +35,7 @@ def schedule_channel_alert(session: Session, channel: Channel) -> None:
     channel.alert_due_at = get_now() + READ_GRACE_PERIOD
     if channel.alerted_at:
         channel.alert_due_at = max(channel.alert_due_at, channel.alerted_at + MIN_ALERT_INTERVAL)
-
-    async def send_delayed_task() -> None:
-        send_task = session.runtime.celery_app.send_task
-        await asyncio.to_thread(send_task, create_chat_alerts.__name__, eta=channel.alert_due_at)
-
-    session.call_after_commit(send_delayed_task)
+    _enqueue_alert_job(session, channel.alert_due_at)
 
 
 async def create_chat_alerts(session: Session) -> None:
@@ -72,7 +67,7 @@ async def _create_channel_alerts(session: Session, channel_id: UUID) -> None:
 
     # If nobody was alerted, the next message need not wait for `MIN_ALERT_INTERVAL`.
     next_due_at = now + (MIN_ALERT_INTERVAL if alerted_ids else READ_GRACE_PERIOD)
-    await session.exec(
+    due_times = await session.exec(
         update(Channel)
         .where(col(Channel.id) == channel.id)
         .values(
@@ -80,7 +75,20 @@ async def _create_channel_alerts(session: Session, channel_id: UUID) -> None:
             alerted_at=now if alerted_ids else channel.alerted_at,
             alert_due_at=case((col(Channel.last_sequence) > last_sequence, next_due_at)),
         )
+        .returning(col(Channel.alert_due_at))
     )
+    if due_times.scalar_one():
+        _enqueue_alert_job(session, next_due_at)
+
+
+def _enqueue_alert_job(session: Session, due_at: datetime) -> None:
+    """Ask the worker to run the job at `due_at`. Its periodic run covers a lost request."""
+
+    async def send_delayed_task() -> None:
+        send_task = session.runtime.celery_app.send_task
+        await asyncio.to_thread(send_task, create_chat_alerts.__name__, eta=due_at)
+
+    session.call_after_commit(send_delayed_task)
 
 
 async def _alert_unread_members(
