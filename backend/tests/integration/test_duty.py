@@ -146,3 +146,26 @@ async def test_current_duty_is_absent_without_a_shift_in_24_hours(team):
     await create_shift(team, accepted=[team.member])
 
     assert await read_member_duty(team) is None
+
+
+@pytest.mark.parametrize(
+    ("slot_count", "expected_state"), [(2, AssignmentState.ACCEPTED), (1, AssignmentState.ASSIGNED)]
+)
+async def test_check_in_accepts_an_unanswered_shift_unless_it_is_full(
+    team, slot_count, expected_state
+):
+    shift = await create_shift(
+        team,
+        starts_at=get_now(),
+        slot_count=slot_count,
+        accepted=[team.leader],
+        assigned=[team.member],
+    )
+    assignment_id = await get_assignment_id(team, shift, team.member)
+
+    await team.member.put_json(f"/duty/check-ins/{assignment_id}")
+
+    [assignment] = await load_rows(
+        team.runtime, ShiftAssignment, ShiftAssignment.id == assignment_id
+    )
+    assert assignment.state == expected_state

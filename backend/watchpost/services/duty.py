@@ -23,6 +23,12 @@ from watchpost.schemas.duty import CurrentDutyRead, DutyRead, DutyRosterEntryRea
 from watchpost.services.actor import Actor
 from watchpost.services.people import build_person
 from watchpost.services.records import get_record
+from watchpost.services.schedule.slots import (
+    IS_UNDECLINED,
+    count_slots,
+    load_assignments,
+    lock_shifts,
+)
 
 CHECK_IN_LEAD_TIME = timedelta(hours=1)
 CURRENT_DUTY_HORIZON = timedelta(hours=24)
@@ -81,7 +87,7 @@ async def load_duties(
         .outerjoin(CheckIn, is_current_check_in)
         .where(
             col(Event.church_id) == church_id,
-            col(ShiftAssignment.state) != AssignmentState.DECLINED,
+            IS_UNDECLINED,
             col(Membership.status) != MembershipStatus.DEACTIVATED,
             *conditions,
         )
@@ -153,6 +159,7 @@ async def create_check_in(
             .values(assignment_id=assignment_id, **values)
             .on_conflict_do_update(index_elements=["assignment_id"], set_=values)
         )
+        await _accept_assignment(session, duty)
         await emit_data_changed(session, actor.church.id, Topic.DUTY)
     return _build_roster_entry(actor, await _get_duty(session, actor, assignment_id))
 
@@ -204,11 +211,21 @@ def _select_own_events(actor: Actor, lead_time: timedelta) -> SelectOfScalar[Eve
         .join(ShiftAssignment)
         .where(
             col(ShiftAssignment.membership_id) == actor.id,
-            col(ShiftAssignment.state) != AssignmentState.DECLINED,
+            IS_UNDECLINED,
             _is_under_way(lead_time),
         )
         .correlate(None)
     )
+
+
+async def _accept_assignment(session: Session, duty: Duty) -> None:
+    """A check-in answers the assignment. On a full shift the member is on duty without a slot."""
+    if duty.assignment.state == AssignmentState.ACCEPTED:
+        return
+    assignments = await load_assignments(session, [duty.shift.id])
+    if not count_slots(duty.shift, assignments[duty.shift.id]).is_full:
+        duty.assignment.state = AssignmentState.ACCEPTED
+        await emit_data_changed(session, duty.event.church_id, Topic.SCHEDULE)
 
 
 async def _get_duty(session: Session, actor: Actor, assignment_id: UUID) -> Duty:
@@ -220,12 +237,8 @@ async def _get_duty(session: Session, actor: Actor, assignment_id: UUID) -> Duty
 
 async def _lock_duty(session: Session, actor: Actor, assignment_id: UUID) -> Duty:
     """Load a duty that the actor may change, under its shift's row lock."""
-    await session.exec(
-        select(Shift.id)
-        .join(ShiftAssignment)
-        .where(ShiftAssignment.id == assignment_id, Shift.church_id == actor.church.id)
-        .with_for_update(key_share=True, of=Shift)
-    )
+    shift_ids = select(ShiftAssignment.shift_id).where(ShiftAssignment.id == assignment_id)
+    await lock_shifts(session, actor.church.id, col(Shift.id).in_(shift_ids))
     duty = await _get_duty(session, actor, assignment_id)
     if duty.membership.id != actor.id:
         actor.require_leader()
