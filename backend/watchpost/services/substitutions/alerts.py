@@ -1,0 +1,69 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from watchpost.database import Session
+from watchpost.models.alerts import AlertSubject
+from watchpost.models.churches import AlertKind, Church
+from watchpost.models.schedule import AssignmentState, ShiftAssignment
+from watchpost.schemas.alerts import AlertContent
+from watchpost.services.actor import Actor
+from watchpost.services.alerts import create_alerts, create_personal_alerts
+from watchpost.services.people import list_active_member_ids
+from watchpost.services.substitutions.reading import RequestContext
+from watchpost.services.wall_time import format_day_and_time
+
+
+async def alert_candidates(
+    session: Session, church: Church, context: RequestContext, candidate_ids: Sequence[UUID]
+) -> int:
+    """Return how many were alerted. If none was, the leader is told instead."""
+    name = context.requester.name
+    content = _build_alert(church, context, f"Can you cover for {name}?")
+    alerted_ids = await create_alerts(session, church, candidate_ids, content)
+    if not alerted_ids:
+        leader_ids = await _find_leader_ids(session, church, context)
+        content = _build_alert(church, context, f"{name} needs cover, and nobody could be asked")
+        await create_alerts(session, church, leader_ids - {context.requester.id}, content)
+    return len(alerted_ids)
+
+
+async def alert_acceptance(
+    session: Session,
+    substitute: Actor,
+    context: RequestContext,
+    assignments: Sequence[ShiftAssignment],
+) -> None:
+    """Tell the requester, the leader and the others on the shift."""
+    church, name = substitute.church, substitute.membership.name
+    teammate_ids = {
+        assignment.membership_id
+        for assignment in assignments
+        if assignment.state != AssignmentState.DECLINED
+    }
+    contents = dict.fromkeys(
+        (teammate_ids | await _find_leader_ids(session, church, context)) - {substitute.id},
+        _build_alert(church, context, f"{name} is covering for {context.requester.name}"),
+    )
+    contents[context.requester.id] = _build_alert(church, context, f"{name} is covering for you")
+    await create_personal_alerts(session, church, contents)
+
+
+async def _find_leader_ids(session: Session, church: Church, context: RequestContext) -> set[UUID]:
+    """Find the assigning leader, or else the campus's leaders, or else the church's."""
+    leader_ids = set(await list_active_member_ids(session, church.id, leaders_only=True))
+    assigner_id = context.assignment.assigned_by_id
+    if assigner_id and assigner_id in leader_ids - {context.requester.id}:
+        return {assigner_id}
+    campus_ids = await list_active_member_ids(session, church.id, campus_id=context.campus.id)
+    return leader_ids.intersection(campus_ids) or leader_ids
+
+
+def _build_alert(church: Church, context: RequestContext, title: str) -> AlertContent:
+    start = format_day_and_time(church.to_local(context.event.starts_at))
+    return AlertContent(
+        kind=AlertKind.SCHEDULE,
+        title=title,
+        body=f"{context.shift.role_name}, {context.event.title}, {start}, {context.campus.name}.",
+        subject=AlertSubject.EVENT,
+        subject_id=context.event.id,
+    )

@@ -1,0 +1,186 @@
+"""Asking for cover. The slot stays the requester's until a teammate accepts."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import or_
+from sqlmodel import col, select
+
+from watchpost.database import Session
+from watchpost.errors import ApiError, ForbiddenError, NotFoundError
+from watchpost.models.members import MembershipCampus
+from watchpost.models.schedule import AssignmentState, Event, Shift, ShiftAssignment
+from watchpost.models.substitutions import SubstitutionRequest, SubstitutionStatus
+from watchpost.realtime.emit import emit_data_changed
+from watchpost.schemas.base import Topic
+from watchpost.schemas.substitutions import (
+    SubstitutionRequestCreate,
+    SubstitutionRequestRead,
+    SubstitutionRequestsRead,
+)
+from watchpost.services.actor import Actor
+from watchpost.services.own_membership import lock_own_membership
+from watchpost.services.records import find_retried_create
+from watchpost.services.schedule.slots import (
+    ShiftFullError,
+    get_shift,
+    load_assignments,
+    lock_shifts,
+    require_not_ended,
+)
+from watchpost.services.substitutions.alerts import alert_acceptance, alert_candidates
+from watchpost.services.substitutions.candidates import (
+    find_refusals,
+    holds_slot,
+    list_candidate_ids,
+)
+from watchpost.services.substitutions.reading import (
+    RequestContext,
+    build_request,
+    load_open_requests,
+    load_requests,
+)
+
+
+class RequesterNotOnShiftError(ApiError):
+    status_code = 409
+    code = "requester_not_on_shift"
+    default_message = "The caller has no undeclined assignment to shiftId."
+
+
+class SubstitutionTakenError(ApiError):
+    status_code = 409
+    code = "substitution_taken"
+    default_message = "Another member has already accepted the substitution request."
+
+
+class SubstitutionWithdrawnError(ApiError):
+    status_code = 409
+    code = "substitution_withdrawn"
+    default_message = "The substitution request was withdrawn."
+
+
+async def list_substitution_requests(session: Session, actor: Actor) -> SubstitutionRequestsRead:
+    campus_ids = select(MembershipCampus.campus_id).where(
+        MembershipCampus.membership_id == actor.id
+    )
+    is_own = col(SubstitutionRequest.created_by_id) == actor.id
+    contexts = await load_open_requests(
+        session, actor.church, or_(is_own, col(Event.campus_id).in_(campus_ids))
+    )
+    own = [context for context in contexts if context.requester.id == actor.id]
+    others = [context for context in contexts if context.requester.id != actor.id]
+    refusals = await find_refusals(session, actor, others)
+    return SubstitutionRequestsRead(
+        own=[build_request(actor.church, context) for context in own],
+        available=[
+            build_request(actor.church, context)
+            for context, refusal in zip(others, refusals, strict=True)
+            if refusal is None
+        ],
+    )
+
+
+async def create_substitution_request(
+    session: Session, actor: Actor, body: SubstitutionRequestCreate
+) -> SubstitutionRequestRead:
+    """Ask for cover. If the actor has already asked for the shift, return that request."""
+    if await find_retried_create(session, actor, SubstitutionRequest, body.id):
+        return build_request(actor.church, await _get_request(session, actor, body.id))
+    shift, event = await get_shift(session, actor, body.shift_id, lock=True)
+    require_not_ended(event)
+    assignments = (await load_assignments(session, [shift.id]))[shift.id]
+    assignment = _find_assignment(assignments, actor)
+    if assignment is None or assignment.state == AssignmentState.DECLINED:
+        raise RequesterNotOnShiftError
+    is_same_assignment = col(ShiftAssignment.id) == assignment.id
+    if open_requests := await load_open_requests(session, actor.church, is_same_assignment):
+        return build_request(actor.church, open_requests[0])
+
+    request = SubstitutionRequest(
+        id=body.id,
+        church_id=actor.church.id,
+        created_by_id=actor.id,
+        assignment_id=assignment.id,
+        note=body.note,
+    )
+    session.add(request)
+    context = await _get_request(session, actor, request.id)
+    if not holds_slot(context, assignments):
+        raise ShiftFullError
+    candidate_ids = await list_candidate_ids(session, actor.church, context, assignments)
+    request.alerted_count = await alert_candidates(session, actor.church, context, candidate_ids)
+    await emit_data_changed(session, actor.church.id, Topic.SCHEDULE)
+    return build_request(actor.church, context)
+
+
+async def withdraw_substitution_request(session: Session, actor: Actor, request_id: UUID) -> None:
+    context = await _lock_request(session, actor, request_id)
+    if context.requester.id != actor.id:
+        raise ForbiddenError("Only the requester can withdraw a substitution request.")
+    if context.request.status == SubstitutionStatus.ACCEPTED:
+        raise SubstitutionTakenError
+    context.request.status = SubstitutionStatus.WITHDRAWN
+    await emit_data_changed(session, actor.church.id, Topic.SCHEDULE)
+
+
+async def accept_substitution_request(
+    session: Session, actor: Actor, request_id: UUID
+) -> SubstitutionRequestRead:
+    await lock_own_membership(session, actor)
+    context = await _lock_request(session, actor, request_id)
+    if context.request.substitute_id == actor.id:
+        return build_request(actor.church, context)
+    if context.request.status == SubstitutionStatus.ACCEPTED:
+        raise SubstitutionTakenError
+    if context.request.status == SubstitutionStatus.WITHDRAWN:
+        raise SubstitutionWithdrawnError
+    require_not_ended(context.event)
+    [refusal] = await find_refusals(session, actor, [context])
+    if refusal:
+        raise refusal
+
+    context.request.status = SubstitutionStatus.ACCEPTED
+    context.request.substitute_id = actor.id
+    # Flushes the request first, or the trigger on the declined assignment would withdraw it.
+    await session.flush()
+    assignments = (await load_assignments(session, [context.shift.id]))[context.shift.id]
+    _transfer_slot(session, actor, context, assignments)
+    await alert_acceptance(session, actor, context, assignments)
+    await emit_data_changed(session, actor.church.id, Topic.SCHEDULE)
+    return build_request(actor.church, context)
+
+
+def _transfer_slot(
+    session: Session, actor: Actor, context: RequestContext, assignments: Sequence[ShiftAssignment]
+) -> None:
+    # Declined, not deleted, so that auto-fill does not put the requester back on the shift.
+    context.assignment.state = AssignmentState.DECLINED
+    assignment = _find_assignment(assignments, actor) or ShiftAssignment(
+        shift_id=context.shift.id, membership_id=actor.id
+    )
+    assignment.state = AssignmentState.ACCEPTED
+    session.add(assignment)
+
+
+def _find_assignment(
+    assignments: Sequence[ShiftAssignment], actor: Actor
+) -> ShiftAssignment | None:
+    return next((entry for entry in assignments if entry.membership_id == actor.id), None)
+
+
+async def _get_request(session: Session, actor: Actor, request_id: UUID) -> RequestContext:
+    contexts = await load_requests(session, actor.church, col(SubstitutionRequest.id) == request_id)
+    if not contexts:
+        raise NotFoundError(f"SubstitutionRequest {request_id} does not exist.")
+    return contexts[0]
+
+
+async def _lock_request(session: Session, actor: Actor, request_id: UUID) -> RequestContext:
+    shift_ids = (
+        select(ShiftAssignment.shift_id)
+        .join(SubstitutionRequest)
+        .where(SubstitutionRequest.id == request_id)
+    )
+    await lock_shifts(session, actor.church.id, col(Shift.id).in_(shift_ids))
+    return await _get_request(session, actor, request_id)
