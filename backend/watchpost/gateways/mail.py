@@ -18,7 +18,7 @@ class Mail:
 
 
 class MailDeliveryError(Exception):
-    """The SMTP server was unreachable or did not accept the message."""
+    """The message could not be encoded, or the SMTP server was unreachable or refused it."""
 
 
 class Mailer(Protocol):
@@ -47,13 +47,16 @@ class SmtpMailer:
                 cert_bundle=str(settings.smtp_ca_file) if settings.smtp_ca_file else None,
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
-        except (aiosmtplib.SMTPException, OSError) as error:
+        except (aiosmtplib.SMTPException, OSError, ValueError) as error:
             raise MailDeliveryError(type(error).__name__) from error
 
     def _build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
         message["From"] = self._settings.mail_from
         message["To"] = mail.recipient
+        # The header parser decodes `=?utf-8?q?a?=@example.org` into another mailbox's address.
+        if message["To"] != mail.recipient:
+            raise ValueError("mail.recipient changes when it is parsed as a header")
         message["Subject"] = mail.subject
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=self._settings.smtp_host)
