@@ -79,7 +79,13 @@ async def issue_login_code(session: Session, email: str) -> tuple[LoginCode, Mai
 
 
 async def discard_login_code(session: Session, login_code: LoginCode) -> None:
-    await session.exec(delete(LoginCode).where(col(LoginCode.id) == login_code.id))
+    """Withdraw a code whose mail failed. Attempts made on it still count toward the cap."""
+    await _lock_address(session, login_code.email)
+    stored_code = await session.get_one(LoginCode, login_code.id)
+    if stored_code.failed_attempt_count or stored_code.used_at:
+        stored_code.expires_at = get_now()
+    else:
+        await session.delete(stored_code)
 
 
 async def redeem_login_code(session: Session, request: LoginCodeVerify) -> str | None:
@@ -106,9 +112,13 @@ async def delete_expired_login_codes(session: Session) -> None:
     await session.exec(delete(LoginCode).where(col(LoginCode.created_at) < cutoff))
 
 
+async def _lock_address(session: Session, email: str) -> None:
+    await acquire_lock(session, f"login:{email}")
+
+
 async def _lock_recent_codes(session: Session, email: str) -> Sequence[LoginCode]:
     """Return the address's codes, newest first, unless it has had too many failed attempts."""
-    await acquire_lock(session, f"login:{email}")
+    await _lock_address(session, email)
     rows = await session.exec(
         select(LoginCode)
         .where(LoginCode.email == email, LoginCode.created_at >= get_now() - ADDRESS_WINDOW)
