@@ -36,6 +36,7 @@ async def lock_caller(session: Session, caller: Caller) -> Caller:
 async def create_church(session: Session, caller: Caller, request: ChurchCreate) -> AccountRead:
     caller = await lock_caller(session, caller)
     user = caller.user
+    await acquire_lock(session, str(request.id))
     if existing_church := await session.get(Church, request.id):
         if existing_church.created_by_user_id != user.id:
             raise IdConflictError

@@ -14,12 +14,15 @@ from watchpost.schemas.base import Topic
 logger = logging.getLogger(__name__)
 
 RETRY_DELAY = timedelta(minutes=5)
+# A slow SMTP server must not occupy the worker that also delivers alerts. The next run continues.
+MAX_RUN_DURATION = timedelta(seconds=20)
 
 
 async def send_pending_invites(session: Session) -> None:
     """E-mail each due invite in its own transaction, so that a crash repeats at most one."""
     church_ids = set()
-    while True:
+    deadline = get_now() + MAX_RUN_DURATION
+    while get_now() < deadline:
         async with session.runtime.begin_transaction() as invite_session:
             church = await _send_next_invite(invite_session)
         if church is None:

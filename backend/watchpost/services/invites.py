@@ -42,6 +42,12 @@ class AlreadyMemberError(ApiError):
     default_message = "The church already has a membership with this email."
 
 
+class InviteeDeactivatedError(ApiError):
+    status_code = 409
+    code = "invitee_deactivated"
+    default_message = "The membership with this email is deactivated; reactivate it instead."
+
+
 class InviteInvalidError(ApiError):
     status_code = 400
     code = "invite_invalid"
@@ -74,12 +80,15 @@ async def create_invite(session: Session, actor: Actor, request: InviteCreate) -
     if await find_retried_create(session, actor, Membership, request.id):
         return await read_member(session, actor, request.id)
     await lock_roster(session, actor.church.id)
-    duplicates = await session.exec(
-        select(Membership.id).where(
+    statuses = await session.exec(
+        select(Membership.status).where(
             Membership.church_id == actor.church.id, Membership.email == request.email
         )
     )
-    if duplicates.first():
+    existing_status = statuses.first()
+    if existing_status == MembershipStatus.DEACTIVATED:
+        raise InviteeDeactivatedError
+    if existing_status:
         raise AlreadyMemberError
 
     membership = Membership(
@@ -116,6 +125,9 @@ async def send_invite(session: Session, actor: Actor, membership: Membership) ->
 
 async def accept_invite(session: Session, caller: Caller, typed_code: str) -> AccountRead:
     caller = await lock_caller(session, caller)
+    # Checked first, so that a retry after a lost response is not told that its code is wrong.
+    if caller.actor:
+        raise AlreadyInChurchError
     user = caller.user
     code = "".join(filter(str.isalnum, typed_code)).upper()
     rows = await session.exec(
@@ -130,8 +142,6 @@ async def accept_invite(session: Session, caller: Caller, typed_code: str) -> Ac
     membership, church = row
     if membership.invite_expires_at and membership.invite_expires_at < get_now():
         raise InviteExpiredError
-    if caller.actor:
-        raise AlreadyInChurchError
 
     clear_invite_code(membership)
     membership.status = MembershipStatus.ACTIVE
