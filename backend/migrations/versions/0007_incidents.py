@@ -41,7 +41,7 @@ def create_tables() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("church_id", sa.Uuid(), nullable=False),
-        sa.Column("created_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column(
             "state", sa.Enum("DRAFT", "SUBMITTED", "CLOSED", name="incidentstate"), nullable=False
         ),
@@ -143,7 +143,7 @@ def create_tables() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("church_id", sa.Uuid(), nullable=False),
-        sa.Column("created_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column("incident_id", sa.Uuid(), nullable=False),
         sa.Column("author_name", sa.String(), nullable=False),
         sa.Column("body", sa.String(), nullable=False),

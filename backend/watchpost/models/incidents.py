@@ -55,6 +55,7 @@ class Incident(ChurchRecord, table=True):
         ),
     )
 
+    created_by_id: UUID = Field(foreign_key="membership.id")
     state: IncidentState = IncidentState.DRAFT
     title: str = ""
     campus_id: UUID | None = Field(default=None, foreign_key="campus.id")
@@ -101,6 +102,7 @@ class IncidentFollowUp(ChurchRecord, table=True):
 
     __tablename__ = "incident_follow_up"
 
+    created_by_id: UUID = Field(foreign_key="membership.id")
     incident_id: UUID = Field(foreign_key="incident.id", index=True)
     author_name: str
     body: str

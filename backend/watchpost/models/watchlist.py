@@ -25,6 +25,7 @@ class WatchSubject(ChurchRecord, table=True):
     __tablename__ = "watch_subject"
     __table_args__ = (Index(None, "church_id", "status", "updated_at", "id"), build_search_index())
 
+    created_by_id: UUID = Field(foreign_key="membership.id")
     alias: str
     description: str = ""
     risk_level: RiskLevel
@@ -45,6 +46,7 @@ class WatchNote(ChurchRecord, table=True):
     __tablename__ = "watch_note"
     __table_args__ = (build_search_index(),)
 
+    created_by_id: UUID = Field(foreign_key="membership.id")
     subject_id: UUID = Field(foreign_key="watch_subject.id", index=True)
     body: str
     search_vector: str = build_search_field()
