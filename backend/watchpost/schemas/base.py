@@ -62,11 +62,12 @@ def limit_text(max_length: int, *, min_length: int = 0, multiline: bool = False)
     Single-line text also excludes line breaks and control characters, so it is safe in headers.
     Pydantic refuses lone surrogates in any constrained string.
     """
+    # The app's forms are generated from these patterns, so they are also valid JavaScript.
     return StringConstraints(
         strip_whitespace=True,
         min_length=min_length,
         max_length=max_length,
-        pattern=r"^[^\x00]*$" if multiline else r"^[^\x00-\x1f\x7f-\x9f\u2028\u2029]*$",
+        pattern=r"^[^\x00]*$" if multiline else r"^[^\x00-\x1f\x7f-\x9f]*$",
     )
 
 
