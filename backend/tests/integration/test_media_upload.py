@@ -11,6 +11,7 @@ from tests.client import get_refusal, parse_success
 from tests.factories.media import build_jpeg, send_upload, upload_file
 from tests.factories.resources import MP4_BYTES, PDF_BYTES
 from tests.factories.team import generate_id, load_rows
+from watchpost.middleware import request_log
 from watchpost.models.media import Media
 from watchpost.services.media import MEGABYTE
 
@@ -197,7 +198,7 @@ async def test_cancelled_upload_stores_nothing_and_logs_no_error(team, server_ur
         return upload.sent_megabyte_count > 0
 
     async def has_finished():
-        return "POST /media" in caplog.text
+        return any(record.name == request_log.logger.name for record in caplog.records)
 
     async with build_network_client(server_url, team.leader) as client:
         request = asyncio.create_task(upload.send_request(client, "resource_video"))
