@@ -76,6 +76,10 @@ class PersonProfile:
     # By shift id: undeclined assignments, and those from `record_assignment`.
     shifts: dict[UUID, ShiftProfile] = field(default_factory=dict)
 
+    def holds_accolade(self, accolade_id: UUID, day: date) -> bool:
+        held = self.accolades.get(accolade_id)
+        return held is not None and (held.expires_on is None or day <= held.expires_on)
+
     def serves_on_day_of(self, shift: ShiftProfile) -> bool:
         return any(shift.shares_day(other) for other in self.shifts.values())
 
@@ -118,7 +122,7 @@ def find_accolade_warnings(person: PersonProfile, shift: ShiftProfile) -> list[A
             warnings.append(
                 MissingAccoladeWarning(kind="missing_accolade", accolade_name=accolade.name)
             )
-        elif held.expires_on and held.expires_on < shift.first_day:
+        elif held.expires_on and not person.holds_accolade(accolade.id, shift.first_day):
             warnings.append(
                 ExpiredAccoladeWarning(
                     kind="expired_accolade",
