@@ -11,6 +11,7 @@ from tests.factories.alerts import (
     list_inbox,
     register_push_token,
 )
+from tests.factories.emergencies import end_emergency, raise_emergency
 from watchpost.gateways.push import PushFailure
 from watchpost.jobs.runner import run_job
 from watchpost.models.churches import AlertKind
@@ -211,6 +212,18 @@ async def test_failed_emergency_push_is_retried_until_it_is_stale(
     await deliver_alerts(team.runtime, after=timedelta(minutes=age_minutes))
 
     assert len(push_gateway.sent) == expected_push_count
+
+
+async def test_all_clear_replaces_a_call_for_help_that_is_still_pending(team, push_gateway):
+    push_gateway.failures_by_token[await register_push_token(team.leader)] = PushFailure.TEMPORARY
+    emergency = await raise_emergency(team, team.member)
+    await end_emergency(team.member, emergency, status="resolved")
+    await team.runtime.wait_for_background_tasks()
+
+    push_gateway.failures_by_token.clear()
+    await deliver_alerts(team.runtime, after=RETRY_DELAY)
+
+    assert [recorded.payload.title for recorded in push_gateway.sent] == ["Emergency update"]
 
 
 async def test_drill_push_says_that_it_is_a_drill(team, push_gateway):

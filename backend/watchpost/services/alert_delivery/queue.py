@@ -12,6 +12,7 @@ from watchpost.clock import get_now
 from watchpost.database import Session
 from watchpost.models.alerts import AlertRecord
 from watchpost.models.churches import AlertKind, Church
+from watchpost.models.emergencies import Emergency
 from watchpost.models.members import Membership, MembershipStatus
 from watchpost.schemas.alerts import AlertReference
 
@@ -32,7 +33,7 @@ class Delivery:
     user_id: UUID | None
     email: str | None
     delivered_device_ids: frozenset[UUID]
-    # False if the alert has expired or been read, or the recipient no longer receives its kind.
+    # False if the alert is stale or read, or the recipient no longer receives its kind.
     is_deliverable: bool
 
 
@@ -45,10 +46,11 @@ async def lease_deliveries(
 ) -> list[Delivery]:
     """Take due alerts, emergencies first. They fall due again after `duration` unless settled."""
     rows = await session.exec(
-        select(AlertRecord, Membership, Church)
+        select(AlertRecord, Membership, Church, Emergency.ended_at)
         .select_from(AlertRecord)
         .join(Membership, col(Membership.id) == AlertRecord.membership_id)
         .join(Church, col(Church.id) == Membership.church_id)
+        .outerjoin(Emergency, col(Emergency.id) == AlertRecord.subject_id)
         .where(col(AlertRecord.delivery_due_at) <= get_now(), *conditions)
         .order_by(col(AlertRecord.kind) != AlertKind.EMERGENCY, col(AlertRecord.delivery_due_at))
         .limit(limit)
@@ -89,7 +91,12 @@ async def settle_deliveries(
     )
 
 
-def _build_delivery(record: AlertRecord, membership: Membership, church: Church) -> Delivery:
+def _build_delivery(
+    record: AlertRecord, membership: Membership, church: Church, emergency_ended_at: datetime | None
+) -> Delivery:
+    is_stale = get_now() >= get_expiry_time(record.kind, record.created_at) or (
+        record.kind == AlertKind.EMERGENCY and emergency_ended_at is not None
+    )
     return Delivery(
         alert=AlertReference.model_validate(record),
         created_at=record.created_at,
@@ -99,7 +106,7 @@ def _build_delivery(record: AlertRecord, membership: Membership, church: Church)
         delivered_device_ids=frozenset(record.delivered_device_ids),
         is_deliverable=(
             record.read_at is None
-            and get_now() < get_expiry_time(record.kind, record.created_at)
+            and not is_stale
             and membership.status == MembershipStatus.ACTIVE
             and record.kind in church.alert_kinds
             and record.kind not in membership.muted_alert_kinds
