@@ -37,6 +37,7 @@ def create_tables() -> None:
         sa.Column("escalated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("published_seen_count", sa.Integer(), nullable=False),
         sa.CheckConstraint(
             "(status = 'ACTIVE') = (ended_at IS NULL)", name=op.f("ck_emergency_ended_has_time")
         ),

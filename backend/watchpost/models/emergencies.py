@@ -56,8 +56,9 @@ class Emergency(ChurchRecord, table=True):
     status: EmergencyStatus = EmergencyStatus.ACTIVE
     escalated_at: datetime | None = None
     ended_at: datetime | None = None
-    # Incremented under the row lock with each change to the emergency, its roster or its timeline.
+    # Incremented under the row lock each time that the emergency is sent to open apps.
     revision: int = 0
+    published_seen_count: int = 0
 
 
 class EmergencyRecipient(SQLModel, table=True):

@@ -15,6 +15,7 @@ from watchpost.services.emergencies.audience import add_recipients, load_audienc
 from watchpost.services.emergencies.reading import (
     apply_permissions,
     describe_emergency,
+    get_participant_ids,
     publish_change,
 )
 from watchpost.services.emergencies.timeline import build_timeline_entry
@@ -77,6 +78,6 @@ async def end_emergency(
     emergency.ended_at = get_now()
     session.add(build_timeline_entry(emergency, TimelineEntryKind(emergency.status), actor.id))
     snapshot = await publish_change(session, actor.church, emergency)
-    participant_ids = {snapshot.raised_by.id, *(entry.person.id for entry in snapshot.recipients)}
-    await create_alerts(session, actor.church, participant_ids - {actor.id}, build_alert(snapshot))
+    recipient_ids = get_participant_ids(snapshot) - {actor.id}
+    await create_alerts(session, actor.church, recipient_ids, build_alert(snapshot))
     return apply_permissions(snapshot, actor)

@@ -14,8 +14,9 @@ from watchpost.models.emergencies import (
     EmergencyResponse,
     EmergencyTimelineEntry,
 )
-from watchpost.models.members import LEADER_ROLES, Membership
-from watchpost.realtime.emit import emit_to_members
+from watchpost.models.members import LEADER_ROLES, Membership, MembershipStatus
+from watchpost.models.users import DeviceSession
+from watchpost.realtime.emit import emit_to_devices
 from watchpost.schemas.accolades import AccoladeStatus
 from watchpost.schemas.emergencies import (
     EmergencyChanged,
@@ -62,20 +63,31 @@ async def describe_emergency(session: Session, actor: Actor, emergency: Emergenc
 async def publish_change(session: Session, church: Church, emergency: Emergency) -> EmergencyRead:
     """Send the locked emergency to its participants, and return it with no permission set.
 
-    Call it before `create_alerts`, so that open apps do not wait for the push relay.
+    Call it before `create_alerts`, so that the emergency is the first event to reach open apps.
     """
-    emergency.revision += 1
     [snapshot] = await _load_snapshots(session, church, [emergency])
-    is_recipient = col(Membership.id).in_(recipient.person.id for recipient in snapshot.recipients)
-    has_leader_role = col(Membership.role).in_(LEADER_ROLES)
-    for is_sender, is_leader, condition in [
-        (False, False, is_recipient & ~has_leader_role),
-        (False, True, is_recipient & has_leader_role),
-        (True, False, col(Membership.id) == emergency.created_by_id),
-    ]:
+    snapshot.revision = emergency.revision = emergency.revision + 1
+    emergency.published_seen_count = snapshot.seen_count
+    devices = await session.exec(
+        select(DeviceSession.id, Membership.id, Membership.role)
+        .join(Membership, col(Membership.user_id) == DeviceSession.user_id)
+        .where(
+            col(Membership.id).in_(get_participant_ids(snapshot)),
+            Membership.status == MembershipStatus.ACTIVE,
+        )
+    )
+    device_ids_by_view = defaultdict(list)
+    for device_id, membership_id, role in devices:
+        view_key = (membership_id == emergency.created_by_id, role in LEADER_ROLES)
+        device_ids_by_view[view_key].append(device_id)
+    for (is_sender, is_leader), device_ids in sorted(device_ids_by_view.items()):
         view = _set_permissions(snapshot, is_sender=is_sender, is_leader=is_leader)
-        await emit_to_members(session, EmergencyChanged(emergency=view), condition)
+        emit_to_devices(session, device_ids, EmergencyChanged(emergency=view))
     return snapshot
+
+
+def get_participant_ids(snapshot: EmergencyRead) -> set[UUID]:
+    return {snapshot.raised_by.id, *(recipient.person.id for recipient in snapshot.recipients)}
 
 
 def apply_permissions(snapshot: EmergencyRead, actor: Actor) -> EmergencyRead:
