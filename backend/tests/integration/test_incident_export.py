@@ -6,7 +6,7 @@ from pypdf import PdfReader
 
 from tests.factories.incidents import NARRATIVE, add_follow_up, submit_report
 from tests.factories.media import build_jpeg, upload_file
-from tests.factories.team import load_rows
+from tests.factories.team import load_rows, save_rows
 from tests.factories.watchlist import ALIAS, create_subject, link_subject
 from watchpost.models.audit import AuditAction, AuditLog
 
@@ -89,3 +89,14 @@ async def test_export_is_audited(team):
 
     [entry] = await load_rows(team.runtime, AuditLog)
     assert (entry.action, str(entry.target_id)) == (AuditAction.INCIDENT_EXPORTED, report["id"])
+
+
+async def test_header_and_footer_print_names_in_any_script(team):
+    team.church.name, team.leader.membership.name = "كنيسة", "王小明"
+    await save_rows(team.runtime, team.church, team.leader.membership)
+    report = await submit_report(team, team.member, narrative="A line.\n" * 40)
+
+    pages = (await export_report(team, report)).pages
+
+    assert len(pages) > 1
+    assert all(set("كنيسة王小明") <= set(page.extract_text()) for page in pages)

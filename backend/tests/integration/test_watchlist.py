@@ -6,6 +6,7 @@ import time_machine
 from sqlalchemy import text
 
 from tests.client import get_refusal, record_queries
+from tests.factories.chat import build_message, emit_message, find_channel_id, list_bodies
 from tests.factories.incidents import build_save, save_draft
 from tests.factories.media import upload_file
 from tests.factories.team import generate_id, load_rows
@@ -222,3 +223,22 @@ async def test_photo_cannot_be_reached_by_listing_its_id_elsewhere(team, photo, 
     assert get_refusal(submit_response) == (409, "photo_missing")
     for photo_path in [f"{path}/photos/{photo_id}", f"/media/{photo_id}"]:
         assert get_refusal(await team.leader.get(photo_path)) == (404, "not_found")
+
+
+async def test_photo_cannot_become_a_profile_photo(team):
+    photo_id = await upload_file(team.leader, "watchlist")
+
+    response = await team.leader.put("/me/photo", json={"mediaId": photo_id})
+
+    assert get_refusal(response) == (404, "not_found")
+
+
+async def test_photo_cannot_be_sent_in_chat(team, sockets):
+    photo_id = await upload_file(team.leader, "watchlist")
+    channel_id = await find_channel_id(team.leader)
+    socket = await sockets.connect(team.leader.token)
+
+    acknowledgement = await emit_message(socket, build_message(channel_id, photoId=photo_id))
+
+    assert acknowledgement["code"] == "not_found"
+    assert await list_bodies(team.member, channel_id) == []
