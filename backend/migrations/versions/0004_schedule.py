@@ -98,6 +98,7 @@ def create_tables() -> None:
         sa.Column("role_name", sa.String(), nullable=False),
         sa.Column("slot_count", sa.Integer(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["series_id"],
             ["event_series.id"],

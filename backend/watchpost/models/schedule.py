@@ -56,6 +56,8 @@ class ShiftTemplate(Record, table=True):
     role_name: str
     slot_count: int
     position: int
+    # False once the shift is removed from later occurrences. Earlier ones still refer to the row.
+    is_active: bool = True
 
 
 class ShiftTemplateRequirement(SQLModel, table=True):

@@ -7,8 +7,7 @@ from watchpost.clock import get_now
 from watchpost.database import Session
 from watchpost.models.members import Membership
 from watchpost.models.schedule import Event, RotationMember, Shift, ShiftAssignment
-from watchpost.realtime.emit import emit_data_changed
-from watchpost.schemas.base import Topic
+from watchpost.services.schedule.notifications import emit_schedule_changed
 from watchpost.services.schedule.slots import (
     IS_UNDECLINED,
     ScheduledShift,
@@ -43,7 +42,7 @@ async def release_future_assignments(
     await session.exec(
         delete(RotationMember).where(col(RotationMember.membership_id) == membership.id)
     )
-    await emit_data_changed(session, membership.church_id, Topic.SCHEDULE)
+    await emit_schedule_changed(session, membership.church_id)
     return shifts
 
 
