@@ -102,8 +102,9 @@ class Event(ChurchRecord, table=True):
     # The date that the repeat rule gave, even if this occurrence was then moved.
     occurrence_date: date | None = None
     # The fields that were edited for this occurrence alone, which edits of the series skip.
+    # Pydantic copies `default`; it would inspect a `default_factory` for each generated row.
     overridden_fields: list[str] = Field(
-        default_factory=list, sa_column=Column(ARRAY(Text), nullable=False, server_default="{}")
+        default=[], sa_column=Column(ARRAY(Text), nullable=False, server_default="{}")
     )
 
 
@@ -119,7 +120,7 @@ class Shift(ChurchRecord, table=True):
     )
     # The fields that were edited for this occurrence alone, which edits of the series skip.
     overridden_fields: list[str] = Field(
-        default_factory=list, sa_column=Column(ARRAY(Text), nullable=False, server_default="{}")
+        default=[], sa_column=Column(ARRAY(Text), nullable=False, server_default="{}")
     )
 
 

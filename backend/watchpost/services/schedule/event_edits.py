@@ -109,7 +109,7 @@ async def _update_single_event(
     if repeat is None:
         return
     if event.series_id is None:
-        shifts = [shift for shift, _ in selection.shifts]
+        shifts = selection.shifts[event.id]
         await start_series(session, actor.church, event, shifts, edit.times, repeat, changes)
     elif repeat != EventRepeat.model_validate(await session.get_one(EventSeries, event.series_id)):
         raise RepeatScopeError
@@ -163,9 +163,7 @@ def _apply_edit(
     if not description:
         return
     is_on_another_day = _get_day(actor.church, event) != _get_day(actor.church, old_event)
-    for shift, shift_event in selection.shifts:
-        if shift_event.id != event.id:
-            continue
+    for shift in selection.shifts[event.id]:
         assignments = selection.assignments[shift.id]
         changes.add_change(ChangeKind.CHANGED, event, shift, assignments, description)
         for assignment in assignments:

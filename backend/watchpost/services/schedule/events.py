@@ -90,7 +90,9 @@ async def cancel_event(session: Session, actor: Actor, event_id: UUID, scope: Ed
 async def delete_events(
     session: Session, selection: EventSelection, event_ids: Collection[UUID], changes: ChangeBatch
 ) -> None:
-    for shift, event in selection.shifts:
+    for event in selection.events:
         if event.id in event_ids:
-            changes.add_change(ChangeKind.CANCELLED, event, shift, selection.assignments[shift.id])
+            for shift in selection.shifts[event.id]:
+                assignments = selection.assignments[shift.id]
+                changes.add_change(ChangeKind.CANCELLED, event, shift, assignments)
     await session.exec(delete(Event).where(col(Event.id).in_(event_ids)))

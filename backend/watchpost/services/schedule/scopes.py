@@ -33,7 +33,8 @@ class EventSelection:
     # `THIS` for an event that does not repeat, whatever was requested.
     scope: EditScope
     events: list[Event]
-    shifts: list[ScheduledShift]
+    # By event id.
+    shifts: defaultdict[UUID, list[Shift]]
     assignments: defaultdict[UUID, list[ShiftAssignment]]
 
 
@@ -64,7 +65,10 @@ async def lock_event_selection(
     shifts = await lock_shifts(session, actor.church.id, condition)
     events = await session.exec(select(Event).where(condition).order_by(col(Event.starts_at)))
     assignments = await load_assignments(session, [shift.id for shift, _ in shifts])
-    return EventSelection(target, scope, list(events), shifts, assignments)
+    shifts_by_event_id = defaultdict(list)
+    for shift, event in shifts:
+        shifts_by_event_id[event.id].append(shift)
+    return EventSelection(target, scope, list(events), shifts_by_event_id, assignments)
 
 
 async def lock_shift_selection(

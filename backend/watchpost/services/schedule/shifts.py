@@ -1,6 +1,5 @@
 """Adding, editing and removing the shifts of an event or a series."""
 
-from collections import Counter
 from collections.abc import Sequence, Set
 from typing import Any
 from uuid import UUID
@@ -57,9 +56,9 @@ async def create_shift(
         return await read_event(session, actor, retried_shift.event_id)
     selection = await lock_event_selection(session, actor, event_id, request.scope)
     await get_records(session, actor, Accolade, request.required_accolade_ids)
-    shift_counts = Counter(shift.event_id for shift, _ in selection.shifts)
-    if max(shift_counts.values(), default=0) >= MAX_SHIFTS_PER_EVENT:
+    if any(len(shifts) >= MAX_SHIFTS_PER_EVENT for shifts in selection.shifts.values()):
         raise ShiftLimitError
+    positions = [other.position for shifts in selection.shifts.values() for other in shifts]
 
     shift = Shift(
         id=request.id,
@@ -68,7 +67,7 @@ async def create_shift(
         event_id=event_id,
         role_name=request.role_name,
         slot_count=request.slot_count,
-        position=max((other.position for other, _ in selection.shifts), default=-1) + 1,
+        position=max(positions, default=-1) + 1,
     )
     new_shifts = [shift, *await _repeat_shift(session, selection, shift, request)]
     session.add_all(new_shifts)
