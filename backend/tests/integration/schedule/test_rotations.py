@@ -132,6 +132,18 @@ async def test_job_continues_the_order(team, clock):
     assert await list_initials(team) == ["M", "D", "O", "M"]
 
 
+async def test_deactivated_person_drops_out_of_the_rotation(team, clock):
+    await create_series(team, "2028-02-20")
+    shift = (await list_first_shifts(team))[0]
+    await save_rotation(team, shift, [team.member, team.admin])
+
+    await team.deactivate_person(team.member)
+    clock.shift(timedelta(days=14))
+    await run_job(team.runtime, extend_event_series)
+
+    assert await list_initials(team) == ["", "D", "D", "D"]
+
+
 async def test_rotation_stays_on_both_sides_of_a_new_repeat_rule(team, shifts):
     await save_rotation(team, shifts[0], [team.member])
     body = {"scope": "following", "startsAt": "2027-03-20T09:00", "endsAt": "2027-03-20T10:30"}
