@@ -1,7 +1,7 @@
 """Storing a proposal, as the leader adjusted it, against the schedule as it now is."""
 
-from collections import Counter, defaultdict
-from collections.abc import Collection, Mapping, Sequence
+from collections import Counter
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -9,13 +9,10 @@ from sqlmodel import col, select
 from watchpost.clock import get_now
 from watchpost.database import Session
 from watchpost.errors import NotFoundError
-from watchpost.models.alerts import AlertSubject
 from watchpost.models.audit import AuditAction
-from watchpost.models.churches import AlertKind
+from watchpost.models.churches import Church
 from watchpost.models.members import Membership, MembershipStatus
 from watchpost.models.schedule import Shift, ShiftAssignment
-from watchpost.realtime.emit import emit_data_changed
-from watchpost.schemas.alerts import AlertContent
 from watchpost.schemas.auto_fill import (
     AutoFillPublish,
     AutoFillResultRead,
@@ -23,17 +20,15 @@ from watchpost.schemas.auto_fill import (
     SkippedAssignmentRead,
     SkipReason,
 )
-from watchpost.schemas.base import Topic
 from watchpost.schemas.eligibility import AssignmentWarning
 from watchpost.services.actor import Actor
-from watchpost.services.alerts import create_personal_alerts
 from watchpost.services.audit import record_audit_entry
 from watchpost.services.auto_fill.candidate_index import OpenShift, Volunteer
 from watchpost.services.auto_fill.loading import load_open_shifts, load_volunteers
-from watchpost.services.eligibility import ShiftProfile, find_warnings
+from watchpost.services.eligibility import find_warnings
 from watchpost.services.people import build_person
-from watchpost.services.schedule.slots import lock_schedule, lock_shifts
-from watchpost.services.wall_time import format_day_and_time
+from watchpost.services.schedule.notifications import ChangeBatch, ChangeKind, describe_shift
+from watchpost.services.schedule.slots import ScheduledShift, lock_schedule, lock_shifts
 
 OVERRIDABLE_REASONS = (SkipReason.WARNINGS, SkipReason.OTHER_CAMPUS, SkipReason.ALREADY_SERVING)
 
@@ -41,24 +36,18 @@ OVERRIDABLE_REASONS = (SkipReason.WARNINGS, SkipReason.OTHER_CAMPUS, SkipReason.
 async def publish_assignments(
     session: Session, actor: Actor, request: AutoFillPublish
 ) -> AutoFillResultRead:
+    church = actor.church
     members = await _lock_members(session, actor, {item.member_id for item in request.assignments})
-    shifts = await _lock_open_shifts(
-        session, actor, {item.shift_id for item in request.assignments}
-    )
-    days = [
-        day
-        for shift in shifts.values()
-        for day in (shift.profile.first_day, shift.profile.last_day)
-    ]
-    volunteers = {
-        volunteer.id: volunteer
-        for volunteer in await load_volunteers(
-            session, actor.church, members, days or [actor.church.get_today()]
-        )
-    }
+    await lock_schedule(session, church.id)
+    shift_ids = {item.shift_id for item in request.assignments}
+    locked_shifts = await lock_shifts(session, church.id, col(Shift.id).in_(shift_ids))
+    scheduled_shifts = {scheduled.shift.id: scheduled for scheduled in locked_shifts}
+    open_shifts = await load_open_shifts(session, church, locked_shifts)
+    shifts = {shift.profile.shift_id: shift for shift in open_shifts}
+    volunteers = await _load_volunteers_by_id(session, church, members, open_shifts)
 
+    changes = ChangeBatch(church, actor.id)
     added_counts: Counter[UUID] = Counter()
-    added_shifts = defaultdict(list)
     skipped = []
     # Overrides go first, so that a choice which conflicts with one is checked against it.
     for item in sorted(request.assignments, key=lambda item: not item.override):
@@ -76,14 +65,14 @@ async def publish_assignments(
         if reason:
             skipped.append(_build_skipped(item, member, reason, warnings))
             continue
-        _add_assignment(session, actor, member, shift.profile, warnings)
+        scheduled_shift = scheduled_shifts[item.shift_id]
+        _add_assignment(
+            session, actor, changes, member, scheduled_shift, has_warnings=bool(warnings)
+        )
         volunteer.profile.record_assignment(shift.profile)
         added_counts[item.shift_id] += 1
-        added_shifts[member.id].append(shift.profile)
 
-    if added_shifts:
-        await _alert_assignees(session, actor, added_shifts)
-        await emit_data_changed(session, actor.church.id, Topic.SCHEDULE)
+    await changes.send_alerts(session)
     return AutoFillResultRead(
         assigned_count=len(request.assignments) - len(skipped), skipped=skipped
     )
@@ -105,13 +94,14 @@ async def _lock_members(
     return members
 
 
-async def _lock_open_shifts(
-    session: Session, actor: Actor, shift_ids: Collection[UUID]
-) -> dict[UUID, OpenShift]:
-    await lock_schedule(session, actor.church.id)
-    scheduled_shifts = await lock_shifts(session, actor.church.id, col(Shift.id).in_(shift_ids))
-    shifts = await load_open_shifts(session, actor.church, scheduled_shifts)
-    return {shift.profile.shift_id: shift for shift in shifts}
+async def _load_volunteers_by_id(
+    session: Session, church: Church, membership_ids: Collection[UUID], shifts: Sequence[OpenShift]
+) -> dict[UUID, Volunteer]:
+    days = [day for shift in shifts for day in (shift.profile.first_day, shift.profile.last_day)]
+    volunteers = await load_volunteers(
+        session, church, membership_ids, days or [church.get_today()]
+    )
+    return {volunteer.id: volunteer for volunteer in volunteers}
 
 
 def _find_blocking_reason(
@@ -156,46 +146,20 @@ def _build_skipped(
 def _add_assignment(
     session: Session,
     actor: Actor,
+    changes: ChangeBatch,
     member: Membership,
-    shift: ShiftProfile,
-    warnings: list[AssignmentWarning],
+    scheduled_shift: ScheduledShift,
+    *,
+    has_warnings: bool,
 ) -> None:
-    session.add(
-        ShiftAssignment(shift_id=shift.shift_id, membership_id=member.id, assigned_by_id=actor.id)
+    shift, event = scheduled_shift
+    assignment = ShiftAssignment(
+        shift_id=shift.id, membership_id=member.id, assigned_by_id=actor.id
     )
-    if warnings:
-        label = f"{member.name}: {_describe_shift(shift)}"
+    session.add(assignment)
+    changes.add_change(ChangeKind.ADDED, event, shift, [assignment], "Please accept or decline.")
+    if has_warnings:
+        label = f"{member.name}: {describe_shift(actor.church, event, shift)}"
         record_audit_entry(
-            session, actor, AuditAction.ASSIGNMENT_WARNING_OVERRIDDEN, shift.shift_id, label
+            session, actor, AuditAction.ASSIGNMENT_WARNING_OVERRIDDEN, member.id, label
         )
-
-
-async def _alert_assignees(
-    session: Session, actor: Actor, added_shifts: Mapping[UUID, Sequence[ShiftProfile]]
-) -> None:
-    contents = {
-        membership_id: _build_alert(shifts)
-        for membership_id, shifts in added_shifts.items()
-        if membership_id != actor.id
-    }
-    await create_personal_alerts(session, actor.church, contents)
-
-
-def _build_alert(shifts: Sequence[ShiftProfile]) -> AlertContent:
-    description = _describe_shift(min(shifts, key=lambda shift: shift.starts_at))
-    if len(shifts) == 1:
-        title, body = "You have a new shift", f"{description}. Please accept or decline."
-    else:
-        title = f"You have {len(shifts)} new shifts"
-        body = f"The first is {description}. Please accept or decline each one."
-    return AlertContent(
-        kind=AlertKind.SCHEDULE,
-        title=title,
-        body=body,
-        subject=AlertSubject.SCHEDULE,
-        subject_id=None,
-    )
-
-
-def _describe_shift(shift: ShiftProfile) -> str:
-    return f"{shift.role_name} on {format_day_and_time(shift.starts_at)}"
