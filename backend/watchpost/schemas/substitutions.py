@@ -33,5 +33,5 @@ class SubstitutionRequestsRead(Schema):
     """Open requests, earliest shift first."""
 
     own: list[SubstitutionRequestRead]
-    # Those at the caller's campuses for which the caller is qualified and free.
+    # Those at the caller's campuses that the caller can accept.
     available: list[SubstitutionRequestRead]

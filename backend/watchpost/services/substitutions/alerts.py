@@ -2,15 +2,14 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from watchpost.database import Session
-from watchpost.models.alerts import AlertSubject
-from watchpost.models.churches import AlertKind, Church
+from watchpost.models.churches import Church
 from watchpost.models.schedule import AssignmentState, ShiftAssignment
 from watchpost.schemas.alerts import AlertContent
 from watchpost.services.actor import Actor
 from watchpost.services.alerts import create_alerts, create_personal_alerts
 from watchpost.services.people import list_active_member_ids
+from watchpost.services.schedule.notifications import build_schedule_alert, describe_shift
 from watchpost.services.substitutions.reading import RequestContext
-from watchpost.services.wall_time import format_day_and_time
 
 
 async def alert_candidates(
@@ -59,11 +58,5 @@ async def _find_leader_ids(session: Session, church: Church, context: RequestCon
 
 
 def _build_alert(church: Church, context: RequestContext, title: str) -> AlertContent:
-    start = format_day_and_time(church.to_local(context.event.starts_at))
-    return AlertContent(
-        kind=AlertKind.SCHEDULE,
-        title=title,
-        body=f"{context.shift.role_name}, {context.event.title}, {start}, {context.campus.name}.",
-        subject=AlertSubject.EVENT,
-        subject_id=context.event.id,
-    )
+    body = f"{describe_shift(church, context.event, context.shift)}, {context.campus.name}."
+    return build_schedule_alert(title, body, context.event.id)

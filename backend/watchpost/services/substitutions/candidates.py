@@ -7,19 +7,17 @@ from watchpost.database import Session
 from watchpost.errors import ApiError
 from watchpost.models.churches import Church
 from watchpost.models.schedule import AssignmentState, ShiftAssignment
-from watchpost.schemas.eligibility import OverlappingShiftWarning, UnavailableWarning
 from watchpost.services.actor import Actor
 from watchpost.services.eligibility import (
     PersonProfile,
     ShiftProfile,
     build_shift_profile,
-    find_accolade_warnings,
-    find_availability_warnings,
     find_warnings,
     load_person_profiles,
     load_required_accolades,
 )
 from watchpost.services.people import list_active_member_ids
+from watchpost.services.schedule.assignments import find_sign_up_error
 from watchpost.services.schedule.slots import ShiftFullError, count_slots, load_assignments
 from watchpost.services.substitutions.reading import RequestContext
 
@@ -28,18 +26,6 @@ class SubstituteOnShiftError(ApiError):
     status_code = 409
     code = "substitute_on_shift"
     default_message = "The caller is already on the shift."
-
-
-class SubstituteNotQualifiedError(ApiError):
-    status_code = 409
-    code = "substitute_not_qualified"
-    default_message = "The caller lacks a required accolade that is valid on the event's date."
-
-
-class SubstituteNotFreeError(ApiError):
-    status_code = 409
-    code = "substitute_not_free"
-    default_message = "The caller has an unavailability or another shift during the event."
 
 
 async def list_candidate_ids(
@@ -87,15 +73,7 @@ def holds_slot(context: RequestContext, assignments: Sequence[ShiftAssignment]) 
 def _find_personal_refusal(person: PersonProfile, shift: ShiftProfile) -> ApiError | None:
     if shift.shift_id in person.shifts:
         return SubstituteOnShiftError()
-    if find_accolade_warnings(person, shift):
-        return SubstituteNotQualifiedError()
-    # A member may volunteer beyond their own serving weeks and monthly maximum.
-    if any(
-        isinstance(warning, UnavailableWarning | OverlappingShiftWarning)
-        for warning in find_availability_warnings(person, shift)
-    ):
-        return SubstituteNotFreeError()
-    return None
+    return find_sign_up_error(find_warnings(person, shift))
 
 
 async def _load_shift_profiles(

@@ -11,8 +11,6 @@ from watchpost.errors import ApiError, ForbiddenError, NotFoundError
 from watchpost.models.members import MembershipCampus
 from watchpost.models.schedule import AssignmentState, Event, Shift, ShiftAssignment
 from watchpost.models.substitutions import SubstitutionRequest, SubstitutionStatus
-from watchpost.realtime.emit import emit_data_changed
-from watchpost.schemas.base import Topic
 from watchpost.schemas.substitutions import (
     SubstitutionRequestCreate,
     SubstitutionRequestRead,
@@ -21,6 +19,8 @@ from watchpost.schemas.substitutions import (
 from watchpost.services.actor import Actor
 from watchpost.services.own_membership import lock_own_membership
 from watchpost.services.records import find_retried_create
+from watchpost.services.schedule.assignments import NotAssignedError
+from watchpost.services.schedule.notifications import emit_schedule_changed
 from watchpost.services.schedule.slots import (
     ShiftFullError,
     get_shift,
@@ -40,12 +40,6 @@ from watchpost.services.substitutions.reading import (
     load_open_requests,
     load_requests,
 )
-
-
-class RequesterNotOnShiftError(ApiError):
-    status_code = 409
-    code = "requester_not_on_shift"
-    default_message = "The caller has no undeclined assignment to shiftId."
 
 
 class SubstitutionTakenError(ApiError):
@@ -92,7 +86,7 @@ async def create_substitution_request(
     assignments = (await load_assignments(session, [shift.id]))[shift.id]
     assignment = _find_assignment(assignments, actor)
     if assignment is None or assignment.state == AssignmentState.DECLINED:
-        raise RequesterNotOnShiftError
+        raise NotAssignedError
     is_same_assignment = col(ShiftAssignment.id) == assignment.id
     if open_requests := await load_open_requests(session, actor.church, is_same_assignment):
         return build_request(actor.church, open_requests[0])
@@ -110,7 +104,7 @@ async def create_substitution_request(
         raise ShiftFullError
     candidate_ids = await list_candidate_ids(session, actor.church, context, assignments)
     request.alerted_count = await alert_candidates(session, actor.church, context, candidate_ids)
-    await emit_data_changed(session, actor.church.id, Topic.SCHEDULE)
+    await emit_schedule_changed(session, actor.church.id)
     return build_request(actor.church, context)
 
 
@@ -121,7 +115,7 @@ async def withdraw_substitution_request(session: Session, actor: Actor, request_
     if context.request.status == SubstitutionStatus.ACCEPTED:
         raise SubstitutionTakenError
     context.request.status = SubstitutionStatus.WITHDRAWN
-    await emit_data_changed(session, actor.church.id, Topic.SCHEDULE)
+    await emit_schedule_changed(session, actor.church.id)
 
 
 async def accept_substitution_request(
@@ -145,22 +139,25 @@ async def accept_substitution_request(
     # Flushes the request first, or the trigger on the declined assignment would withdraw it.
     await session.flush()
     assignments = (await load_assignments(session, [context.shift.id]))[context.shift.id]
-    _transfer_slot(session, actor, context, assignments)
+    await _transfer_slot(session, actor, context, assignments)
     await alert_acceptance(session, actor, context, assignments)
-    await emit_data_changed(session, actor.church.id, Topic.SCHEDULE)
+    await emit_schedule_changed(session, actor.church.id)
     return build_request(actor.church, context)
 
 
-def _transfer_slot(
+async def _transfer_slot(
     session: Session, actor: Actor, context: RequestContext, assignments: Sequence[ShiftAssignment]
 ) -> None:
     # Declined, not deleted, so that auto-fill does not put the requester back on the shift.
     context.assignment.state = AssignmentState.DECLINED
-    assignment = _find_assignment(assignments, actor) or ShiftAssignment(
-        shift_id=context.shift.id, membership_id=actor.id
+    if declined_assignment := _find_assignment(assignments, actor):
+        await session.delete(declined_assignment)
+        await session.flush()
+    session.add(
+        ShiftAssignment(
+            shift_id=context.shift.id, membership_id=actor.id, state=AssignmentState.ACCEPTED
+        )
     )
-    assignment.state = AssignmentState.ACCEPTED
-    session.add(assignment)
 
 
 def _find_assignment(
