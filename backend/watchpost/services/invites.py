@@ -125,9 +125,6 @@ async def send_invite(session: Session, actor: Actor, membership: Membership) ->
 
 async def accept_invite(session: Session, caller: Caller, typed_code: str) -> AccountRead:
     caller = await lock_caller(session, caller)
-    # Checked first, so that a retry after a lost response is not told that its code is wrong.
-    if caller.actor:
-        raise AlreadyInChurchError
     user = caller.user
     code = "".join(filter(str.isalnum, typed_code)).upper()
     rows = await session.exec(
@@ -142,6 +139,8 @@ async def accept_invite(session: Session, caller: Caller, typed_code: str) -> Ac
     membership, church = row
     if membership.invite_expires_at and membership.invite_expires_at < get_now():
         raise InviteExpiredError
+    if caller.actor:
+        raise AlreadyInChurchError
 
     clear_invite_code(membership)
     membership.status = MembershipStatus.ACTIVE
