@@ -4,7 +4,7 @@ from tests.client import parse_success
 from tests.factories.chat import create_channel, find_channel, find_channel_id, store_message
 from tests.factories.team import create_token
 from watchpost.services.actor import Actor
-from watchpost.services.chat import list_unread_channels
+from watchpost.services.chat.summaries import list_unread_channels
 from watchpost.services.chat.unread import MAX_UNREAD_COUNT
 
 
