@@ -19,6 +19,7 @@ class RosterField(StrEnum):
     PHONE = "phone"
     ROLE = "role"
     CAMPUSES = "campuses"
+    STATUS = "status"
     ACCOLADE = "accolade"
     IGNORED = "ignored"
 
@@ -107,6 +108,8 @@ class RosterProblemCode(StrEnum):
     INVALID_PHONE = "invalid_phone"
     UNKNOWN_ROLE = "unknown_role"
     UNKNOWN_CAMPUS = "unknown_campus"
+    # The status column marks the person as having left.
+    INACTIVE = "inactive"
     INVALID_DATE = "invalid_date"
     GRANTED_IN_FUTURE = "granted_in_future"
     EXPIRES_BEFORE_GRANTED = "expires_before_granted"

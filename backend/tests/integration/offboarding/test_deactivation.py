@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from tests.client import get_refusal
 from tests.factories.alerts import list_inbox
 from tests.factories.chat import create_channel
-from tests.factories.schedule import create_shift
+from tests.factories.schedule import create_series, create_shift, list_first_shifts
 from tests.factories.tasks import create_task, move_task
 from tests.factories.team import load_rows
 from watchpost.clock import get_now
@@ -56,6 +56,19 @@ async def test_member_is_gone_from_pickers(team):
     teammates = await team.leader.get_json("/teammates")
 
     assert team.member.id not in [teammate["id"] for teammate in teammates]
+
+
+async def test_member_is_gone_from_rotations(team):
+    await create_series(team, until=str(team.church.get_today() + timedelta(days=14)))
+    shift_id = (await list_first_shifts(team))[0]["id"]
+    body = {"memberIds": [team.member.id, team.leader.id]}
+    await team.leader.put_json(f"/shifts/{shift_id}/rotation", body)
+    impact_before = await read_impact(team, team.member)
+
+    await team.deactivate_person(team.member)
+
+    impact_after = await read_impact(team, team.member)
+    assert (impact_before["rotationCount"], impact_after["rotationCount"]) == (1, 0)
 
 
 async def test_open_tasks_are_unassigned(team):

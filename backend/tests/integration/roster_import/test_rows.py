@@ -19,10 +19,11 @@ def list_fields(preview):
         ("Pat Lee,pat@example.org,5.5501E+09", "invalid_phone", "5.5501E+09"),
         ("Pat Lee,pat@example.org,,Usher", "unknown_role", "Usher"),
         ("Pat Lee,pat@example.org,,,Main; Lakeside", "unknown_campus", "Lakeside"),
+        ("Pat Lee,pat@example.org,,,,Deactivated", "inactive", "Deactivated"),
     ],
 )
 async def test_wrong_row_names_its_problem(team, row, code, value):
-    preview = await preview_roster(team.admin, f"Name,Email,Phone,Role,Campus\n{row}")
+    preview = await preview_roster(team.admin, f"Name,Email,Phone,Role,Campus,Status\n{row}")
 
     (read_row,) = preview["rows"]
     assert read_row["status"] == "invalid"

@@ -77,12 +77,12 @@ def _build_insert_values(actor: Actor, rows: list[RosterRowRead]) -> InsertValue
             {"membership_id": membership.id, "campus_id": campus_id} for campus_id in row.campus_ids
         )
         values[MemberAccolade].extend(
-            MemberAccolade(
-                membership_id=membership.id,
-                accolade_id=grant.accolade_id,
-                granted_on=grant.granted_on,
-                expires_on=grant.expires_on,
-            ).model_dump()
+            {
+                "membership_id": membership.id,
+                "accolade_id": grant.accolade_id,
+                "granted_on": grant.granted_on,
+                "expires_on": grant.expires_on,
+            }
             for grant in row.accolades
         )
     return values

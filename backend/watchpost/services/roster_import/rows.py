@@ -2,6 +2,7 @@
 
 import re
 from collections import defaultdict
+from functools import cache
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
@@ -19,7 +20,12 @@ from watchpost.services.roster_import.accolade_dates import AccoladeDateReader
 from watchpost.services.roster_import.columns import Column
 from watchpost.services.roster_import.problems import RowProblems, shorten_value
 from watchpost.services.roster_import.tables import TableRow
-from watchpost.services.roster_import.vocabulary import ChurchCatalog, find_role, is_placeholder
+from watchpost.services.roster_import.vocabulary import (
+    ChurchCatalog,
+    find_role,
+    is_inactive_status,
+    is_placeholder,
+)
 
 NAME_ADAPTER: TypeAdapter[str] = TypeAdapter(Name)
 EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(EmailAddress)
@@ -38,6 +44,9 @@ class RowReader:
     ) -> None:
         self._date_reader = date_reader
         self._catalog = catalog
+        # Most rows repeat the same few values.
+        self._find_campus_id = cache(catalog.find_campus_id)
+        self._is_placeholder = cache(is_placeholder)
         self._row_numbers_by_email: dict[str, int] = {}
         self._indexes_by_field: dict[RosterField, list[int]] = defaultdict(list)
         for column in columns:
@@ -52,6 +61,8 @@ class RowReader:
         role = self._read_role(row, problems)
         campus_ids = self._read_campus_ids(row, problems)
         accolades = self._date_reader.read_grants(row.number, problems)
+        if is_inactive_status(status_text := self._get_text(row, RosterField.STATUS)):
+            problems.add_problem(RosterProblemCode.INACTIVE, status_text)
 
         member_status = self._catalog.member_statuses_by_email.get(email)
         if member_status:
@@ -82,7 +93,7 @@ class RowReader:
 
     def _get_optional_text(self, row: TableRow, field: RosterField) -> str:
         text = self._get_text(row, field)
-        return "" if is_placeholder(text) else text
+        return "" if self._is_placeholder(text) else text
 
     def _read_name(self, row: TableRow, problems: RowProblems) -> str:
         full_name = self._get_text(row, RosterField.FULL_NAME)
@@ -127,7 +138,7 @@ class RowReader:
             return [campus.id for campus in self._catalog.campuses]
         campus_ids = []
         for name in self._split_campus_names(text, CAMPUS_SEPARATORS):
-            if campus_id := self._catalog.find_campus_id(name):
+            if campus_id := self._find_campus_id(name):
                 campus_ids.append(campus_id)
             else:
                 problems.add_problem(RosterProblemCode.UNKNOWN_CAMPUS, name)
@@ -137,12 +148,12 @@ class RowReader:
         return list(dict.fromkeys(campus_ids))
 
     def _split_campus_names(self, text: str, separators: tuple[str, ...]) -> list[str]:
-        if not separators or self._catalog.find_campus_id(text):
+        if not separators or self._find_campus_id(text):
             return [text.strip()]
         return [
             name
             for part in re.split(separators[0], text)
-            if not is_placeholder(part)
+            if not self._is_placeholder(part)
             for name in self._split_campus_names(part, separators[1:])
         ]
 

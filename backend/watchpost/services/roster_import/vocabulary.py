@@ -24,6 +24,7 @@ _HEADER_PATTERNS = {
     ),
     RosterField.ROLE: r"(team|app|user)?roles?|access(level)?",
     RosterField.CAMPUSES: r"(primary|home)?(campus(es)?|sites?|locations?)(name)?",
+    RosterField.STATUS: r"(member)?status",
 }
 _ROLES = {
     **dict.fromkeys(["member", "teammember", "volunteer"], Role.MEMBER),
@@ -37,6 +38,7 @@ _DATE_MEANING_PATTERNS = {
     DateMeaning.GRANTED: r"granted|issued?|complet(ed|ion)|earned|trained|certified|taken|since",
 }
 _DATE_FILLER_PATTERN = r"date|on|of|cert|certificate|certification|training"
+_INACTIVE_STATUS_KEYS = {"deactivated", "inactive", "former", "left", "removed"}
 _EMPTY_CELL_KEYS = {"", "na", "no", "none", "null"}
 
 
@@ -60,6 +62,10 @@ def find_header_field(header: str) -> RosterField | None:
     return next(
         (field for field, pattern in _HEADER_PATTERNS.items() if re.fullmatch(pattern, key)), None
     )
+
+
+def is_inactive_status(text: str) -> bool:
+    return build_key(text) in _INACTIVE_STATUS_KEYS
 
 
 def find_role(text: str) -> Role | None:
