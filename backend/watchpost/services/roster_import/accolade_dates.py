@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from datetime import date, datetime
+from functools import cache
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
@@ -34,6 +35,8 @@ class AccoladeDateReader:
         self, columns: list[Column], answered_order: DateOrder | None, today: date, epoch: datetime
     ) -> None:
         self._today = today
+        # People who trained together have the same dates.
+        self._read_cached_grant = cache(self._read_grant)
         self._columns_by_accolade_id: dict[UUID, list[Column]] = defaultdict(list)
         self._accolades: dict[UUID, Accolade] = {}
         texts: set[str] = set()
@@ -69,20 +72,24 @@ class AccoladeDateReader:
         return questions
 
     def read_grants(self, row_number: int, problems: RowProblems) -> list[RosterAccoladeRead]:
-        grants = (
-            self._read_grant(accolade, row_number, problems)
-            for accolade in self._accolades.values()
-        )
-        return [grant for grant in grants if grant]
+        grants = []
+        for accolade_id, columns in self._columns_by_accolade_id.items():
+            cells = tuple(column.values.get(row_number, "") for column in columns)
+            grant, grant_problems = self._read_cached_grant(accolade_id, cells)
+            problems.extend(grant_problems)
+            if grant:
+                grants.append(grant)
+        return grants
 
     def _read_grant(
-        self, accolade: Accolade, row_number: int, problems: RowProblems
-    ) -> RosterAccoladeRead | None:
+        self, accolade_id: UUID, cells: tuple[str, ...]
+    ) -> tuple[RosterAccoladeRead | None, RowProblems]:
+        accolade = self._accolades[accolade_id]
+        problems = RowProblems()
         dates: dict[DateMeaning, date] = {}
         texts: dict[DateMeaning, str] = {}
         is_complete = True
-        for column in self._columns_by_accolade_id[accolade.id]:
-            text = column.values.get(row_number, "")
+        for column, text in zip(self._columns_by_accolade_id[accolade_id], cells, strict=True):
             if text not in self._readings:
                 continue
             if not self._readings[text]:
@@ -93,7 +100,7 @@ class AccoladeDateReader:
             else:
                 is_complete = False
         if not (dates and is_complete):
-            return None
+            return None, problems
 
         expires_on = dates.get(DateMeaning.EXPIRES)
         granted_on = dates.get(DateMeaning.GRANTED) or self._compute_grant_date(
@@ -105,12 +112,13 @@ class AccoladeDateReader:
         elif expires_on and expires_on < granted_on:
             code = RosterProblemCode.EXPIRES_BEFORE_GRANTED
             problems.add_problem(code, texts[DateMeaning.EXPIRES], accolade.name)
-        return RosterAccoladeRead(
+        grant = RosterAccoladeRead(
             accolade_id=accolade.id,
             name=accolade.name,
             granted_on=granted_on,
             expires_on=expires_on or compute_expiry_date(accolade, granted_on),
         )
+        return grant, problems
 
     def _compute_grant_date(self, accolade: Accolade, expires_on: date) -> date:
         return min(expires_on - relativedelta(months=accolade.expires_months or 0), self._today)

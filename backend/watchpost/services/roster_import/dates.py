@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable
+from contextlib import suppress
 from datetime import date, datetime, timedelta
 
 from dateutil import parser
@@ -13,6 +14,7 @@ from watchpost.schemas.roster_import import DateOrder
 MAX_DATE_LENGTH = 50
 # A spreadsheet's day numbers, from the 1980s to the 2060s.
 SERIAL_DATE_PATTERN = re.compile(r"([345]\d{4})(\.\d+)?")
+ISO_DATE_PATTERN = re.compile(r"20\d\d-\d\d-\d\d")
 NUMERIC_DATE_PATTERN = re.compile(r"(?<![\d:./-])(\d{1,2}) ?[./ -] ?(\d{1,2}) ?[./ -] ?\d{2,4}\b")
 # A part that the text lacks comes from the default, so the two results then differ.
 _DEFAULTS = (datetime(2000, 1, 1), datetime(2004, 3, 3))  # noqa: DTZ001
@@ -24,6 +26,10 @@ DateReadings = dict[DateOrder, date]
 def parse_date_readings(text: str, epoch: datetime = WINDOWS_EPOCH) -> DateReadings:
     if serial := SERIAL_DATE_PATTERN.fullmatch(text):
         return dict.fromkeys(DateOrder, epoch.date() + timedelta(days=int(serial[1])))
+    # Every date cell of a workbook has this form, which dateutil parses far more slowly.
+    if ISO_DATE_PATTERN.fullmatch(text):
+        with suppress(ValueError):
+            return dict.fromkeys(DateOrder, date.fromisoformat(text))
     # Six digits without separators could also start with the year.
     if len(text) > MAX_DATE_LENGTH or (text.isdigit() and len(text) != len("20270131")):
         return {}

@@ -163,5 +163,7 @@ def _format_cell(value: object) -> str:
     if isinstance(value, float) and value.is_integer():
         return str(int(value))
     text = INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", str(value)))
+    if "\n" not in text:
+        return " ".join(text.split())
     lines = (" ".join(line.split()) for line in text.splitlines())
     return "\n".join(filter(None, lines))
