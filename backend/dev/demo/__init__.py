@@ -4,6 +4,7 @@ from dev.demo.accolades import seed_accolades
 from dev.demo.announcements import seed_announcements
 from dev.demo.availability import seed_availability
 from dev.demo.chat import seed_chat
+from dev.demo.duty import seed_duty
 from dev.demo.incidents import seed_incidents
 from dev.demo.resources import seed_resources
 from dev.demo.schedule import seed_schedule
@@ -22,6 +23,7 @@ CONTENT_SEEDERS = [
     seed_watchlist,
     seed_tasks,
     seed_resources,
+    seed_duty,
 ]
 
 

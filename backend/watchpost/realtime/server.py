@@ -1,6 +1,7 @@
 import logging
 from functools import partial
 from typing import Any
+from urllib.parse import urlsplit
 
 import socketio
 from pydantic import ValidationError
@@ -20,12 +21,16 @@ MAX_EVENT_BYTES = 100_000
 
 
 def create_socket_app(runtime: Runtime) -> ASGIApp:
+    def is_allowed_origin(origin: str | None, environ: dict[str, Any]) -> bool:
+        # React Native sends the API's own origin.
+        is_same_host = urlsplit(origin or "").netloc == environ.get("HTTP_HOST")
+        return is_same_host or origin in runtime.settings.cors_origins
+
     server = socketio.AsyncServer(
         async_mode="asgi",
         client_manager=runtime.socket_publisher.manager,
         transports=["websocket"],
-        # None keeps the same-origin check; an empty list would turn it off.
-        cors_allowed_origins=runtime.settings.cors_origins or None,
+        cors_allowed_origins=is_allowed_origin,
         max_http_buffer_size=MAX_EVENT_BYTES,
         # Handles one socket's events sequentially, so its messages are stored in the order sent.
         async_handlers=False,

@@ -1,0 +1,28 @@
+import { createContext, type PropsWithChildren, useCallback, useRef } from 'react'
+import { ScrollView, View } from 'react-native'
+
+import { GUTTER } from '../../theme/tokens'
+
+/** Scrolls a field to the top of its form. */
+export const ScrollToFieldContext = createContext<(field: View) => void>(() => {})
+
+export function FormScrollView({ children }: PropsWithChildren) {
+  const scrollViewRef = useRef<ScrollView>(null)
+  const contentRef = useRef<View>(null)
+
+  const scrollToField = useCallback((field: View) => {
+    if (contentRef.current) {
+      field.measureLayout(contentRef.current, (_x, y) =>
+        scrollViewRef.current?.scrollTo({ y: y - GUTTER }),
+      )
+    }
+  }, [])
+
+  return (
+    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+      <View ref={contentRef} collapsable={false} className="gap-3 p-4">
+        <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+      </View>
+    </ScrollView>
+  )
+}

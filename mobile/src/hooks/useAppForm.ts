@@ -1,0 +1,50 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { randomUUID } from 'expo-crypto'
+import { t } from 'i18next'
+import { useState } from 'react'
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form'
+import type * as z from 'zod'
+
+function describeIssue(issue: z.core.$ZodRawIssue): string {
+  if (issue.input === '' || issue.input === undefined || issue.input === null) {
+    return t('forms.required')
+  }
+  if (issue.code === 'too_small') {
+    return t(`forms.tooSmall.${getUnit(issue.origin)}`, { count: Number(issue.minimum) })
+  }
+  if (issue.code === 'too_big') {
+    return t(`forms.tooBig.${getUnit(issue.origin)}`, { count: Number(issue.maximum) })
+  }
+  const isEmail = issue.code === 'invalid_format' && issue.format === 'email'
+  return t(isEmail ? 'forms.invalidEmail' : 'forms.invalid')
+}
+
+function getUnit(origin: string): 'text' | 'list' | 'number' {
+  return origin === 'string' ? 'text' : origin === 'array' ? 'list' : 'number'
+}
+
+function trimStrings<Values extends FieldValues>(values: Values): Values {
+  const entries = Object.entries(values).map(([name, value]) => [
+    name,
+    typeof value === 'string' ? value.trim() : value,
+  ])
+  return Object.fromEntries(entries)
+}
+
+/** A form that trims text as the server does. Build `schema` from `api/generated/zod.gen`. */
+export function useAppForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: DefaultValues<NoInfer<Input>>,
+): UseFormReturn<Input, unknown, Output> {
+  const validate = zodResolver(schema, { error: describeIssue })
+  return useForm<Input, unknown, Output>({
+    defaultValues,
+    resolver: (values, context, options) => validate(trimStrings(values), context, options),
+  })
+}
+
+/** The id of the record that a form creates. It outlives a retry, so the server creates one. */
+export function useNewRecordId(): string {
+  const [id] = useState(() => randomUUID())
+  return id
+}

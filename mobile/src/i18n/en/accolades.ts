@@ -1,0 +1,3 @@
+export const accolades = {}
+
+export const accoladesErrors = {}

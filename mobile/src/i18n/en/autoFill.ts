@@ -1,0 +1,3 @@
+export const autoFill = {}
+
+export const autoFillErrors = {}

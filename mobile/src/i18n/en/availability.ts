@@ -1,0 +1,3 @@
+export const availability = {}
+
+export const availabilityErrors = {}

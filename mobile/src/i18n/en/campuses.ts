@@ -1,0 +1,3 @@
+export const campuses = {}
+
+export const campusesErrors = {}

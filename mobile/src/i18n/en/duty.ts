@@ -1,0 +1,3 @@
+export const duty = {}
+
+export const dutyErrors = {}

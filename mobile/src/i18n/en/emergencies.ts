@@ -1,0 +1,3 @@
+export const emergencies = {}
+
+export const emergenciesErrors = {}

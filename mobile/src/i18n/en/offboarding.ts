@@ -1,0 +1,3 @@
+export const offboarding = {}
+
+export const offboardingErrors = {}

@@ -1,0 +1,3 @@
+export const operationsSummary = {}
+
+export const operationsSummaryErrors = {}

@@ -1,0 +1,3 @@
+export const rosterImport = {}
+
+export const rosterImportErrors = {}

@@ -1,0 +1,3 @@
+export const substitutions = {}
+
+export const substitutionsErrors = {}

@@ -1,0 +1,3 @@
+export const watchlist = {}
+
+export const watchlistErrors = {}

@@ -1,0 +1,8 @@
+import type { ScreenMap } from '../../navigation/types'
+
+export type AccoladeRoutes = {
+  Accolades: undefined
+  OwnAccolades: undefined
+}
+
+export const accoladeScreens: ScreenMap<AccoladeRoutes> = {}

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../../navigation/types'
+
+export type AnnouncementRoutes = {
+  Announcement: { announcementId: string }
+}
+
+export const announcementScreens: ScreenMap<AnnouncementRoutes> = {}

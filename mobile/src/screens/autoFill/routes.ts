@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../../navigation/types'
+
+export type AutoFillRoutes = {
+  AutoFill: undefined
+}
+
+export const autoFillScreens: ScreenMap<AutoFillRoutes> = {}

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../../navigation/types'
+
+export type CampusRoutes = {
+  Campuses: undefined
+}
+
+export const campusScreens: ScreenMap<CampusRoutes> = {}

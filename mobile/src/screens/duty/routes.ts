@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../../navigation/types'
+
+export type DutyRoutes = {
+  OnDuty: undefined
+}
+
+export const dutyScreens: ScreenMap<DutyRoutes> = {}

@@ -1,0 +1,3 @@
+export function OpenIncidentsBadge() {
+  return null
+}

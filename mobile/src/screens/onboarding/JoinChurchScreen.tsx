@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next'
+
+import { zInviteAccept } from '../../api/generated/zod.gen'
+import { Button } from '../../components/Button'
+import { Card } from '../../components/Card'
+import { SubmitButton } from '../../components/forms/SubmitButton'
+import { TextField } from '../../components/forms/TextField'
+import { IconTile } from '../../components/IconTile'
+import { WelcomeScaffold } from '../../components/layouts/WelcomeScaffold'
+import { ListRow } from '../../components/ListRow'
+import { Notice } from '../../components/Notice'
+import { useAcceptInvite, useSignOut } from '../../hooks/session'
+import { useAppForm } from '../../hooks/useAppForm'
+import type { ScreenProps } from '../../navigation/types'
+import { useSessionStore } from '../../stores/sessionStore'
+
+export function JoinChurchScreen({ navigation }: ScreenProps<'JoinChurch'>) {
+  const { t } = useTranslation()
+  const account = useSessionStore((state) => state.account)
+  const form = useAppForm(zInviteAccept, { code: '' })
+  const acceptInvite = useAcceptInvite()
+  const signOut = useSignOut()
+
+  return (
+    <WelcomeScaffold
+      title={t('onboarding.joinTitle')}
+      subtitle={t('onboarding.joinSubtitle', { email: account?.email })}
+    >
+      {account?.isDeactivated && <Notice tone="warning" message={t('onboarding.deactivated')} />}
+      <Card isFlush className="gap-4 p-6">
+        <TextField
+          control={form.control}
+          name="code"
+          label={t('onboarding.inviteCode')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          isCode
+        />
+        <SubmitButton
+          form={form}
+          label={t('onboarding.join')}
+          onSubmit={(body) => acceptInvite.submit({ body })}
+        />
+      </Card>
+      <Card isFlush>
+        <ListRow
+          leading={<IconTile icon="business" />}
+          title={t('onboarding.createPrompt')}
+          subtitle={t('onboarding.createPromptDetail')}
+          onPress={() => navigation.navigate('CreateChurch')}
+        />
+      </Card>
+      <Button label={t('signIn.signOut')} variant="secondary" isCompact onPress={signOut} />
+    </WelcomeScaffold>
+  )
+}

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../../navigation/types'
+
+export type OperationsSummaryRoutes = {
+  OperationsSummary: undefined
+}
+
+export const operationsSummaryScreens: ScreenMap<OperationsSummaryRoutes> = {}

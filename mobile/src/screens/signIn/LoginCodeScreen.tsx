@@ -1,0 +1,74 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '../../components/Button'
+import { Card } from '../../components/Card'
+import { Field } from '../../components/forms/Field'
+import { InputBox } from '../../components/forms/InputBox'
+import { WelcomeScaffold } from '../../components/layouts/WelcomeScaffold'
+import { useVerifyLoginCode } from '../../hooks/session'
+import type { ScreenProps } from '../../navigation/types'
+import { ResendButton } from './ResendButton'
+import { SignInSubmit, useSignInRequest } from './SignInSubmit'
+
+const CODE_LENGTH = 6
+
+export function LoginCodeScreen({ navigation, route }: ScreenProps<'LoginCode'>) {
+  const { t } = useTranslation()
+  const { email, resendAfterSeconds } = route.params
+  const [code, setCode] = useState('')
+  const [isIncomplete, setIsIncomplete] = useState(false)
+  const verifyLoginCode = useVerifyLoginCode(email)
+  const { state, runRequest } = useSignInRequest()
+
+  function submitCode(digits: string): void {
+    setIsIncomplete(digits.length < CODE_LENGTH)
+    if (digits.length === CODE_LENGTH) {
+      void runRequest(() => verifyLoginCode.submit(digits))
+    }
+  }
+
+  // The input has no `maxLength`, which would cut a pasted code that has a space in it.
+  function changeCode(text: string): void {
+    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH)
+    setCode(digits)
+    if (digits.length === CODE_LENGTH && digits !== code) {
+      submitCode(digits)
+    }
+  }
+
+  return (
+    <WelcomeScaffold title={t('signIn.codeTitle')} subtitle={t('signIn.codeSubtitle', { email })}>
+      <Card isFlush className="gap-4 p-6">
+        <Field
+          label={t('signIn.code')}
+          hint={t('signIn.codeHint')}
+          error={isIncomplete ? t('signIn.codeIncomplete') : undefined}
+        >
+          <InputBox
+            autoFocus
+            aria-label={t('signIn.code')}
+            value={code}
+            onChangeText={changeCode}
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            isInvalid={isIncomplete}
+            isCode
+          />
+        </Field>
+        <SignInSubmit label={t('signIn.verify')} state={state} onPress={() => submitCode(code)} />
+        <ResendButton
+          email={email}
+          initialWaitSeconds={resendAfterSeconds}
+          onSent={() => setCode('')}
+        />
+      </Card>
+      <Button
+        label={t('signIn.changeEmail')}
+        variant="secondary"
+        isCompact
+        onPress={navigation.goBack}
+      />
+    </WelcomeScaffold>
+  )
+}

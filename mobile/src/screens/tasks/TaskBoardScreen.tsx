@@ -1,0 +1,5 @@
+import { ScrollScaffold } from '../../components/layouts/DetailScaffold'
+
+export function TaskBoardScreen() {
+  return <ScrollScaffold title="Tasks" />
+}

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../../navigation/types'
+
+export type WatchlistRoutes = {
+  Watchlist: { subjectId?: string } | undefined
+}
+
+export const watchlistScreens: ScreenMap<WatchlistRoutes> = {}

@@ -1,0 +1,3 @@
+import type { OutboxOperation } from '../outbox/types'
+
+export const CHAT_OPERATIONS: OutboxOperation<never>[] = []

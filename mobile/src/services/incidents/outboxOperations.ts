@@ -1,0 +1,3 @@
+import type { OutboxOperation } from '../outbox/types'
+
+export const INCIDENT_OPERATIONS: OutboxOperation<never>[] = []

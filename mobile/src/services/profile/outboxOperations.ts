@@ -1,0 +1,3 @@
+import type { OutboxOperation } from '../outbox/types'
+
+export const PROFILE_OPERATIONS: OutboxOperation<never>[] = []

@@ -1,0 +1,36 @@
+import { QueryClient } from '@tanstack/react-query'
+
+import { getErrorCode, isTransientError } from '../api/errors'
+import type { Topic } from '../api/generated/types.gen'
+
+// Socket events keep queries current, so this only bounds what a missed event can cost.
+const STALE_TIME_MS = 60_000
+const MAX_RETRY_COUNT = 2
+// A finished mutation holds what the user typed, so it is dropped soon.
+const MUTATION_LIFETIME_MS = 1000
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        retry: (failureCount, error) =>
+          failureCount < MAX_RETRY_COUNT &&
+          isTransientError(error) &&
+          getErrorCode(error) !== 'unauthenticated',
+      },
+      // A write fails at once when offline. Only the outbox sends anything later.
+      mutations: { networkMode: 'always', gcTime: MUTATION_LIFETIME_MS },
+    },
+  })
+}
+
+/** Refetches the queries whose operation has one of `topics` among its OpenAPI tags. */
+export function invalidateTopics(queryClient: QueryClient, topics: Topic[]): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => {
+      const { tags } = queryKey[0] as { tags?: string[] }
+      return topics.some((topic) => tags?.includes(topic))
+    },
+  })
+}

@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { create } from 'zustand'
+import { createJSONStorage, persist } from 'zustand/middleware'
+
+export type Appearance = 'system' | 'light' | 'dark'
+
+export const useAppearanceStore = create<{ appearance: Appearance }>()(
+  persist(() => ({ appearance: 'system' as Appearance }), {
+    name: 'appearance',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+)
+
+export function setAppearance(appearance: Appearance): void {
+  useAppearanceStore.setState({ appearance })
+}
