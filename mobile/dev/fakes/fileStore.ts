@@ -32,6 +32,10 @@ export function createFakeFileStore(state: FakeState): FileStore {
     async downloadFile(source, name) {
       state[`file:downloads:${name}`] = await fetchDataUrl(source)
     },
+    readText: async (name) => state[`file:downloads:${name}`] ?? null,
+    async writeText(name, text) {
+      state[`file:downloads:${name}`] = text
+    },
     listFileNames: (area) =>
       listKeys(`file:${area}:`).map((key) => key.replace(`file:${area}:`, '')),
     // The fragment tells apart two files with the same content.

@@ -13,6 +13,10 @@ export interface FileStore {
   /** Moves a picked file into the outbox, where the system does not purge it. */
   keepFile(uri: string, name: string): Promise<void>
   downloadFile(source: RemoteSource, name: string): Promise<void>
+  /** Reads a file in `downloads`. Resolves to null if there is none. */
+  readText(name: string): Promise<string | null>
+  /** Replaces a file in `downloads`. An interruption never leaves a partial file. */
+  writeText(name: string, text: string): Promise<void>
   listFileNames(area: FileArea): string[]
   getFileUri(area: FileArea, name: string): string
   deleteFile(uri: string): void
@@ -65,6 +69,18 @@ export const nativeFileStore: FileStore = {
     // On Android a failed download leaves a partial file, so only a whole one is moved in.
     const file = await downloadTemporaryFile(source, name)
     await file.move(new File(openDirectory(Paths.document, 'downloads'), name), { overwrite: true })
+  },
+
+  async readText(name) {
+    const file = new File(Paths.document, 'downloads', name)
+    return file.exists ? file.text() : null
+  },
+
+  async writeText(name, text) {
+    const directory = openDirectory(Paths.document, 'downloads')
+    const file = new File(directory, `${name}.partial`)
+    file.write(text)
+    file.moveSync(new File(directory, name), { overwrite: true })
   },
 
   listFileNames(area) {

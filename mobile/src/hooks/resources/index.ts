@@ -1,0 +1,2 @@
+export { usePdf, usePinnedProtocols, useResource, useResources } from './library'
+export * from './mutations'
