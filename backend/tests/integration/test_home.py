@@ -28,6 +28,7 @@ async def test_home_of_a_new_church_is_empty_with_no_setup_step_done(app):
     assert await admin.get_json("/home") == {
         "currentDuty": None,
         "nextShifts": [],
+        "substitutionRequests": {"own": [], "available": [], "others": []},
         "openTasks": [],
         "unreadChannels": [],
         "announcements": [],

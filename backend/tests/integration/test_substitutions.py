@@ -97,10 +97,12 @@ async def test_list_separates_own_requests_from_available_ones(team, shift):
     assert await team.member.get_json("/substitution-requests") == {
         "own": [request],
         "available": [],
+        "others": [],
     }
     assert await team.admin.get_json("/substitution-requests") == {
         "own": [],
         "available": [request],
+        "others": [],
     }
 
 

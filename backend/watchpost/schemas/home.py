@@ -4,6 +4,7 @@ from watchpost.schemas.base import Schema
 from watchpost.schemas.chat import ChannelRead
 from watchpost.schemas.duty import CurrentDutyRead
 from watchpost.schemas.own_shifts import OwnShiftRead
+from watchpost.schemas.substitutions import SubstitutionRequestsRead
 from watchpost.schemas.tasks import TaskRead
 
 
@@ -17,6 +18,7 @@ class SetupProgressRead(Schema):
 class HomeRead(Schema):
     current_duty: CurrentDutyRead | None
     next_shifts: list[OwnShiftRead]
+    substitution_requests: SubstitutionRequestsRead
     open_tasks: list[TaskRead]
     unread_channels: list[ChannelRead]
     announcements: list[AnnouncementRead]

@@ -35,3 +35,5 @@ class SubstitutionRequestsRead(Schema):
     own: list[SubstitutionRequestRead]
     # Those at the caller's campuses that the caller can accept.
     available: list[SubstitutionRequestRead]
+    # The rest of the church's. Empty unless the caller is a leader.
+    others: list[SubstitutionRequestRead]

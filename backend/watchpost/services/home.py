@@ -19,6 +19,7 @@ from watchpost.services.chat.summaries import list_unread_channels
 from watchpost.services.duty import read_current_duty
 from watchpost.services.pagination import PageRequest
 from watchpost.services.schedule.own_shifts import list_next_shifts
+from watchpost.services.substitutions.requests import list_substitution_requests
 from watchpost.services.tasks.queries import list_my_open_tasks
 
 SECTION_SIZE = 3
@@ -31,6 +32,7 @@ async def read_home(session: Session, actor: Actor) -> HomeRead:
     return HomeRead(
         current_duty=await read_current_duty(session, actor),
         next_shifts=await list_next_shifts(session, actor, SECTION_SIZE),
+        substitution_requests=await list_substitution_requests(session, actor),
         open_tasks=await list_my_open_tasks(session, actor, SECTION_SIZE),
         unread_channels=await list_unread_channels(session, actor),
         announcements=(await list_announcements(session, actor, first_page)).items,

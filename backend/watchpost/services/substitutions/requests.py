@@ -3,13 +3,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import or_
 from sqlmodel import col, select
 
 from watchpost.database import Session
 from watchpost.errors import ApiError, ForbiddenError, NotFoundError
 from watchpost.models.members import MembershipCampus
-from watchpost.models.schedule import AssignmentState, Event, Shift, ShiftAssignment
+from watchpost.models.schedule import AssignmentState, Shift, ShiftAssignment
 from watchpost.models.substitutions import SubstitutionRequest, SubstitutionStatus
 from watchpost.schemas.substitutions import (
     SubstitutionRequestCreate,
@@ -55,22 +54,18 @@ class SubstitutionWithdrawnError(ApiError):
 
 
 async def list_substitution_requests(session: Session, actor: Actor) -> SubstitutionRequestsRead:
-    campus_ids = select(MembershipCampus.campus_id).where(
-        MembershipCampus.membership_id == actor.id
-    )
-    is_own = col(SubstitutionRequest.created_by_id) == actor.id
-    contexts = await load_open_requests(
-        session, actor.church, or_(is_own, col(Event.campus_id).in_(campus_ids))
-    )
+    contexts = await load_open_requests(session, actor.church)
     own = [context for context in contexts if context.requester.id == actor.id]
     others = [context for context in contexts if context.requester.id != actor.id]
-    refusals = await find_refusals(session, actor, others)
+    available_ids = await _find_available_ids(session, actor, others)
+    other_requests = [build_request(actor.church, context) for context in others]
     return SubstitutionRequestsRead(
         own=[build_request(actor.church, context) for context in own],
-        available=[
-            build_request(actor.church, context)
-            for context, refusal in zip(others, refusals, strict=True)
-            if refusal is None
+        available=[request for request in other_requests if request.id in available_ids],
+        others=[
+            request
+            for request in other_requests
+            if actor.is_leader and request.id not in available_ids
         ],
     )
 
@@ -143,6 +138,26 @@ async def accept_substitution_request(
     await alert_acceptance(session, actor, context, assignments)
     await emit_schedule_changed(session, actor.church.id)
     return build_request(actor.church, context)
+
+
+async def _find_available_ids(
+    session: Session, actor: Actor, contexts: Sequence[RequestContext]
+) -> set[UUID]:
+    """Find the requests at the actor's campuses that the actor can accept."""
+    if not contexts:
+        return set()
+    campus_ids = set(
+        await session.exec(
+            select(MembershipCampus.campus_id).where(MembershipCampus.membership_id == actor.id)
+        )
+    )
+    campus_contexts = [context for context in contexts if context.campus.id in campus_ids]
+    refusals = await find_refusals(session, actor, campus_contexts)
+    return {
+        context.request.id
+        for context, refusal in zip(campus_contexts, refusals, strict=True)
+        if refusal is None
+    }
 
 
 async def _transfer_slot(
