@@ -1,3 +1,75 @@
-export const accolades = {}
+export const accolades = {
+  title: 'Accolades',
+  ownTitle: 'My accolades',
+  add: 'Add accolade',
+  emptyTitle: 'No accolades yet',
+  emptyMessage:
+    'An accolade is training or a qualification, such as CPR. A shift can require one, and you’ll be warned when it runs out.',
+  ownEmpty: 'You have no accolades yet. Your admin adds them as you finish training.',
+  memberEmpty: 'No accolades yet.',
+  renewalHint: 'Once you’ve retaken the training, ask your admin to renew it.',
+  holderCount_zero: 'Nobody holds it',
+  holderCount_one: '1 person holds it',
+  holderCount_other: '{{count}} people hold it',
+  lasts: 'Lasts {{duration}}',
+  neverExpires: 'Never expires',
+  monthCount_one: '1 month',
+  monthCount_other: '{{count}} months',
+  yearCount_one: '1 year',
+  yearCount_other: '{{count}} years',
+  earned: 'Earned {{date}}',
+  badge: { expiring: '{{name}} expires {{date}}', expired: '{{name}} expired {{date}}' },
+  expiry: {
+    valid: 'Valid until {{date}}',
+    expiring: 'Expires {{date}}',
+    expired: 'Expired {{date}}',
+  },
+  form: {
+    createTitle: 'New accolade',
+    editTitle: 'Edit accolade',
+    name: 'Name',
+    namePlaceholder: 'CPR, First aid, De-escalation',
+    expires: 'It expires',
+    expiresHint: 'Holders and leaders are told 60, 30 and 7 days before.',
+    months: 'Months it lasts',
+    monthsHint: 'Counted from the day it was earned. Two years is 24.',
+    monthsInvalid: 'Enter a whole number from 1 to 240.',
+    changeTitle: 'Change when {{name}} expires?',
+    changeMessage_one:
+      '1 person holds it. Their expiry date will be worked out again from the day they earned it.',
+    changeMessage_other:
+      '{{count}} people hold it. Their expiry dates will be worked out again from the day each earned it.',
+    changeConfirm: 'Change expiry',
+    delete: 'Delete accolade',
+    deleteTitle: 'Delete {{name}}?',
+    deleteMessage_zero: 'Shifts will no longer require it. This can’t be undone.',
+    deleteMessage_one:
+      '1 person will lose it, and shifts will no longer require it. This can’t be undone.',
+    deleteMessage_other:
+      '{{count}} people will lose it, and shifts will no longer require it. This can’t be undone.',
+    deleted: '{{name}} deleted',
+  },
+  grant: {
+    action: 'Grant',
+    title: 'Grant an accolade',
+    submit: 'Grant accolade',
+    renew: 'Renew',
+    renewTitle: 'Renew {{name}}',
+    renewDescription: 'Set the day they earned it again',
+    recipient: 'For {{name}}',
+    accolade: 'Accolade',
+    date: 'Date earned',
+    done: '{{name}} saved for {{member}}',
+    revoke: 'Revoke',
+    revokeTitle: 'Revoke {{name}}?',
+    revokeMessage:
+      '{{member}} will no longer hold it. They stay on their shifts, and any that require it will show a warning.',
+    revoked: '{{name}} revoked',
+  },
+}
 
-export const accoladesErrors = {}
+export const accoladesErrors = {
+  accolade_limit: 'A church can have 100 accolades. Delete one you no longer use.',
+  accolade_name_taken: 'There’s already an accolade with that name.',
+  future_grant_date: 'The date earned can’t be in the future.',
+}
