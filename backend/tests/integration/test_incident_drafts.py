@@ -51,6 +51,14 @@ async def test_draft_with_no_field_is_saved(team):
     assert await list_incident_ids(team.member, tab="drafts") == [saved["id"]]
 
 
+async def test_draft_list_gives_the_current_revision(team, draft_id):
+    await save_draft(team, team.member, draft_id, revision=7, narrative="Second")
+
+    page = await team.member.get_json("/incidents", tab="drafts")
+
+    assert [item["revision"] for item in page["items"]] == [7]
+
+
 async def test_draft_time_is_read_back_in_the_church_zone(team):
     saved = await save_draft(team, team.member, occurredAt="2027-01-03T15:12:00Z")
 

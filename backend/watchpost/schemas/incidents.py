@@ -192,6 +192,7 @@ class IncidentSummaryRead(Schema):
     photo_count: int
     author: PersonRead
     updated_at: datetime
+    revision: int = Field(description="Tells a phone whether its copy of a draft is current.")
 
 
 class IncidentCountsRead(Schema):

@@ -108,6 +108,7 @@ def _build_summary(
         photo_count=len(incident.photo_ids),
         author=author,
         updated_at=church.to_local(incident.updated_at),
+        revision=incident.revision,
     )
 
 
