@@ -1,3 +1,62 @@
-export const offboarding = {}
+export const offboarding = {
+  section: 'Leaving',
+  whatChanges: 'What changes',
+  whatStays: 'What stays',
+  shifts_one: '{{count}} upcoming shift reopens',
+  shifts_other: '{{count}} upcoming shifts reopen',
+  shiftsDetail: 'Leaders are told which slots are open again.',
+  noShifts: 'No upcoming shifts',
+  shiftsTitle: 'Shifts that reopen',
+  moreShifts: 'And {{count}} more after these.',
+  rotations_one: 'Taken off {{count}} rotation',
+  rotations_other: 'Taken off {{count}} rotations',
+  tasks_one: '{{count}} open task is unassigned',
+  tasks_other: '{{count}} open tasks are unassigned',
+  tasksDetail: 'Nothing is removed from the board.',
+  history: 'Filed reports and past shifts',
+  historyDetail: 'These and the audit log keep the name as it was.',
+  deactivation: {
+    title: 'Deactivate',
+    confirm: 'Deactivate {{name}}',
+    intro: 'You can reactivate them later. Their shifts and tasks won’t come back by themselves.',
+    access: 'Access ends right away',
+    accessDetail: 'They’re removed from every chat, and get no more alerts.',
+    handover: '{{name}} is the only admin. Make someone else an admin first.',
+    done: '{{name}} was deactivated.',
+  },
+  departure: {
+    access: 'You lose access to {{church}}',
+    accessDetail: 'To come back, you’ll need a new invite.',
+    personalData: 'Your personal details are erased',
+    personalDataDetail: 'Your phone number, photo, away dates and anything not yet sent.',
+    drafts_one: 'Your draft report is deleted',
+    drafts_other: 'Your {{count}} draft reports are deleted',
+    draftsDetail: 'Submit anything that your team should see first.',
+    onlyMember:
+      'You’re the only one here. Once you go, nobody can open this church’s records again, and its open invites are cancelled.',
+    exportFirst: 'Export your data first',
+    handoverTitle: 'Hand over first',
+    handover:
+      'You’re the only admin of {{church}}. Make someone who has joined an admin, then come back here.',
+    chooseAdmin: 'Choose a new admin',
+  },
+  leaveChurch: {
+    title: 'Leave church',
+    summary: 'Keep your account, and leave this team',
+    confirmTitle: 'Leave {{church}}?',
+    confirmMessage: 'You lose access right away, and will need a new invite to come back.',
+    done: 'You’ve left {{church}}.',
+  },
+  deleteAccount: {
+    title: 'Delete my account',
+    summary: 'Erase your account for good',
+    account: 'Your account is deleted',
+    accountDetail: 'You’re signed out on every phone. This can’t be undone.',
+    confirmTitle: 'Delete your account?',
+    confirmMessage:
+      'Your account and personal details are erased for good. Reports that you filed keep your name.',
+    done: 'Your account was deleted.',
+  },
+}
 
 export const offboardingErrors = {}

@@ -9,6 +9,7 @@ import { IconTile } from '../../components/IconTile'
 import { WelcomeScaffold } from '../../components/layouts/WelcomeScaffold'
 import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
+import { useDeleteAccount } from '../../hooks/offboarding'
 import { useAcceptInvite, useSignOut } from '../../hooks/session'
 import { useAppForm } from '../../hooks/useAppForm'
 import type { ScreenProps } from '../../navigation/types'
@@ -20,6 +21,7 @@ export function JoinChurchScreen({ navigation }: ScreenProps<'JoinChurch'>) {
   const form = useAppForm(zInviteAccept, { code: '' })
   const acceptInvite = useAcceptInvite()
   const signOut = useSignOut()
+  const accountDeletion = useDeleteAccount()
 
   return (
     <WelcomeScaffold
@@ -51,6 +53,13 @@ export function JoinChurchScreen({ navigation }: ScreenProps<'JoinChurch'>) {
         />
       </Card>
       <Button label={t('signIn.signOut')} variant="secondary" isCompact onPress={signOut} />
+      <Button
+        label={t('offboarding.deleteAccount.title')}
+        variant="danger"
+        isCompact
+        isBusy={accountDeletion.isPending}
+        onPress={accountDeletion.depart}
+      />
     </WelcomeScaffold>
   )
 }
