@@ -8,6 +8,7 @@ import type { DeviceServices } from './device/DeviceServices'
 import { RootStack } from './navigation/RootStack'
 import { CrashBoundary } from './screens/recovery/CrashBoundary'
 import { createAppServices, startAppServices } from './services/appServices'
+import { useConnectivityStore } from './stores/connectivityStore'
 import { useSessionStore } from './stores/sessionStore'
 import { useAppFonts } from './theme/useAppFonts'
 
@@ -36,9 +37,21 @@ export function App({ apiUrl, deviceServices, signInAccessory }: AppProps) {
     }
   }, [isReady, services])
 
+  // Cached data may be what caused a crash. Offline it is all there is, so it stays.
+  function discardCachedQueries(): void {
+    if (useConnectivityStore.getState().isOnline) {
+      services.queryClient.clear()
+    }
+  }
+
   return (
     <AppProviders services={services}>
-      <CrashBoundary>{isReady && <RootStack signInAccessory={signInAccessory} />}</CrashBoundary>
+      <CrashBoundary
+        onCrash={deviceServices.crashReporter.reportError}
+        onRecover={discardCachedQueries}
+      >
+        {isReady && <RootStack signInAccessory={signInAccessory} />}
+      </CrashBoundary>
     </AppProviders>
   )
 }

@@ -2,7 +2,7 @@ import { modelName } from 'expo-device'
 
 import { nativeBiometrics } from './biometrics'
 import { aesCipher } from './cipher'
-import { sentryCrashReporter } from './crashReporter'
+import { createSentryCrashReporter } from './crashReporter'
 import { NativeDateTimePicker } from './DateTimePicker'
 import type { DeviceServices } from './DeviceServices'
 import { expoDocumentPicker } from './documentPicker'
@@ -17,7 +17,7 @@ export const nativeDeviceServices: DeviceServices = {
   deviceName: modelName ?? 'Phone',
   biometrics: nativeBiometrics,
   cipher: aesCipher,
-  crashReporter: sentryCrashReporter,
+  crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   documentPicker: expoDocumentPicker,
   fileStore: nativeFileStore,
   notifications: nativeNotifications,

@@ -45,6 +45,10 @@ export const menu = {
 
 export const states = {
   clearFilters: 'Clear search and filters',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your drafts and unsent messages are still on this phone.',
+  crashRecover: 'Reopen Watchpost',
+  crashEmergency: 'If you need help now, use your radio or call emergency services.',
   errorTitle: 'This didn’t load',
   goBack: 'Go back',
   noAccessTitle: 'No access',
