@@ -16,7 +16,12 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: getAssetPath('icon.png'),
-  ios: { bundleIdentifier: 'org.watchpost.app', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'org.watchpost.app',
+    config: { usesNonExemptEncryption: false },
+    // Lets an emergency push through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
   android: {
     package: 'org.watchpost.app',
     allowBackup: false,

@@ -1,3 +1,40 @@
-export const announcements = {}
+export const announcements = {
+  title: 'Announcements',
+  detailTitle: 'Announcement',
+  seeAll: 'See all announcements',
+  post: 'Post an announcement',
+  emptyTitle: 'No announcements yet',
+  emptyMessage: 'News from your leaders will show up here.',
+  emptyMessageForLeaders: 'Tell the whole team, or one campus, what they need to know.',
+  edited: 'Edited: {{time}}',
+  edit: 'Edit announcement',
+  remove: 'Remove announcement',
+  removeTitle: 'Remove this announcement?',
+  removeMessage: 'It will disappear from everyone’s Home and alerts. This can’t be undone.',
+  removed: 'Announcement removed',
+  form: {
+    newTitle: 'New announcement',
+    title: 'Title',
+    body: 'Message',
+    audience: 'Send to',
+    submit: 'Post',
+    posted: 'Announcement posted',
+    saved: 'Announcement saved',
+    alertNote: 'The people you choose get an alert as soon as you post.',
+    noAlertNote: 'Announcement alerts are off for your church, so this only shows on Home.',
+    editNote: 'People who already have this announcement won’t be alerted again.',
+  },
+  receipts: {
+    title: 'Who has read it',
+    summary: 'Read by {{readCount, number}} of {{recipientCount, number}}',
+    read: 'Read',
+    unread: 'Not read yet',
+    noRecipients: 'There’s nobody else here to read it yet.',
+    readEmptyTitle: 'Nobody has opened it yet',
+    readEmptyMessage: 'People show up here as soon as they open it.',
+    unreadEmptyTitle: 'Everyone has read it',
+    unreadEmptyMessage: 'All the people you sent it to have opened it.',
+  },
+}
 
 export const announcementsErrors = {}

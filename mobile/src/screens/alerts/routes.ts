@@ -1,7 +1,10 @@
 import type { ScreenMap } from '../../navigation/types'
+import { AlertsScreen } from './AlertsScreen'
 
 export type AlertRoutes = {
   Alerts: undefined
 }
 
-export const alertScreens: ScreenMap<AlertRoutes> = {}
+export const alertScreens: ScreenMap<AlertRoutes> = {
+  Alerts: { component: AlertsScreen },
+}

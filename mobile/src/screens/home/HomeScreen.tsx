@@ -1,35 +1,60 @@
 import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Button } from '../../components/Button'
 import { DetailScaffold } from '../../components/layouts/DetailScaffold'
+import { getVisibleData } from '../../components/states/QueryView'
 import { useHome } from '../../hooks/home'
+import { LatestAlertsSection } from '../alerts/LatestAlertsSection'
+import { NotificationPrompt } from '../alerts/NotificationPrompt'
+import { AnnouncementsSection } from '../announcements/AnnouncementsSection'
 import { UnreadChatSection } from '../chat/UnreadChatSection'
 import { CurrentDutySection } from '../duty/CurrentDutySection'
 import { GetHelpButton } from '../emergencies/GetHelpButton'
 import { NextShiftsSection } from '../schedule/NextShiftsSection'
 import { MyTasksSection } from '../tasks/MyTasksSection'
+import { GreetingBar } from './GreetingBar'
+import { SetupCard } from './SetupCard'
 
 export function HomeScreen() {
+  const { t } = useTranslation()
   const { navigate } = useNavigation()
+  const query = useHome()
+  const loadedHome = getVisibleData(query)
+
   return (
-    <DetailScaffold title="Home" query={useHome()}>
-      {(home) => (
+    <DetailScaffold
+      title={t('tabs.Home')}
+      appBar={<GreetingBar unreadAlertCount={loadedHome?.unreadAlertCount ?? 0} />}
+      query={query}
+      skeletonShape="rows"
+      // In the header, Get help and New report are there even when Home has not loaded.
+      header={
         <>
-          <CurrentDutySection home={home} />
+          {loadedHome && <CurrentDutySection home={loadedHome} />}
           <View className="flex-row flex-wrap gap-3">
             <GetHelpButton />
             <Button
-              label="New report"
+              label={t('home.newReport')}
               variant="secondary"
               icon="document-text"
               className="grow"
               onPress={() => navigate('IncidentForm')}
             />
           </View>
+        </>
+      }
+    >
+      {(home) => (
+        <>
+          {home.setupProgress && <SetupCard progress={home.setupProgress} />}
+          <NotificationPrompt />
           <NextShiftsSection home={home} />
           <MyTasksSection home={home} />
+          <AnnouncementsSection home={home} />
           <UnreadChatSection home={home} />
+          <LatestAlertsSection home={home} />
         </>
       )}
     </DetailScaffold>

@@ -1,3 +1,4 @@
 import type { OutboxOperation } from '../outbox/types'
+import { profilePhotoOperation } from './profilePhoto'
 
-export const PROFILE_OPERATIONS: OutboxOperation<never>[] = []
+export const PROFILE_OPERATIONS: OutboxOperation<never>[] = [profilePhotoOperation]

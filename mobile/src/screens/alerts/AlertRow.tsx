@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { AlertRead } from '../../api/generated/types.gen'
+import { AppText } from '../../components/AppText'
+import { Badge } from '../../components/Badge'
+import { ListRow } from '../../components/ListRow'
+import { AlertKindTile } from './AlertKindTile'
+
+interface AlertRowProps {
+  alert: AlertRead
+  timeText: string
+  bodyLineCount?: number
+  onPress: () => void
+}
+
+export function AlertRow({ alert, timeText, bodyLineCount, onPress }: AlertRowProps) {
+  const { t } = useTranslation()
+  return (
+    <ListRow
+      leading={<AlertKindTile kind={alert.kind} />}
+      title={alert.title}
+      subtitle={alert.body}
+      subtitleLineCount={bodyLineCount}
+      onPress={onPress}
+    >
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
+        {!alert.isRead && <Badge label={t('alerts.unread')} tone="info" />}
+        {alert.isDrill && <Badge label={t('alerts.drill')} tone="warning" />}
+        <AppText variant="caption">{timeText}</AppText>
+      </View>
+    </ListRow>
+  )
+}
