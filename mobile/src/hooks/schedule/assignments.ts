@@ -10,7 +10,7 @@ import {
 import { useApiMutation } from '../useApiMutation'
 
 export function useShiftCandidates(shiftId: string) {
-  // Accolades and away dates change without a schedule event, so each opening refetches.
+  // Warnings depend on the current date, so each opening of the picker refetches.
   return useQuery({ ...listShiftCandidatesOptions({ path: { shift_id: shiftId } }), staleTime: 0 })
 }
 

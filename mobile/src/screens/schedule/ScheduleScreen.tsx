@@ -1,5 +1,87 @@
-import { ScrollScaffold } from '../../components/layouts/DetailScaffold'
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { IconButton } from '../../components/IconButton'
+import { ListScaffold } from '../../components/layouts/ListScaffold'
+import { SegmentedControl } from '../../components/SegmentedControl'
+import type { EventFilter } from '../../hooks/schedule/calendar'
+import { useMembership } from '../../hooks/useMembership'
+import { CalendarCard } from './CalendarCard'
+import { getToday } from './calendarDays'
+import { EventSummaryCard } from './EventSummaryCard'
+import { NoEventsView } from './NoEventsView'
+import { ScheduleFilters } from './ScheduleFilters'
+import { type ScheduleView, useScheduleEvents } from './useScheduleEvents'
+
+const VIEWS: ScheduleView[] = ['month', 'week', 'list']
 
 export function ScheduleScreen() {
-  return <ScrollScaffold title="Schedule" />
+  const { t } = useTranslation()
+  const { navigate } = useNavigation()
+  const { isLeader } = useMembership()
+  const [view, setView] = useState<ScheduleView>('month')
+  const [filter, setFilter] = useState<EventFilter>({})
+  const [chosenDay, setChosenDay] = useState<string>()
+  const selectedDay = chosenDay ?? getToday()
+  const { listQuery, monthEvents, getDayHeading } = useScheduleEvents(view, selectedDay, filter)
+
+  function openEventForm(): void {
+    navigate('EventForm', { date: view === 'list' ? undefined : selectedDay })
+  }
+
+  return (
+    <ListScaffold
+      title={t('tabs.Schedule')}
+      actions={
+        isLeader && (
+          <>
+            <IconButton
+              icon="sparkles-outline"
+              accessibilityLabel={t('schedule.autoFill')}
+              requiresConnection
+              onPress={() => navigate('AutoFill')}
+            />
+            <IconButton
+              icon="add"
+              variant="primary"
+              accessibilityLabel={t('schedule.event.add')}
+              requiresConnection
+              onPress={openEventForm}
+            />
+          </>
+        )
+      }
+      header={
+        <>
+          <SegmentedControl
+            segments={VIEWS.map((value) => ({ value, label: t(`schedule.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+          <ScheduleFilters filter={filter} onChange={setFilter} />
+          {view !== 'list' && (
+            <CalendarCard
+              period={view}
+              selectedDay={selectedDay}
+              events={monthEvents}
+              onSelectDay={setChosenDay}
+            />
+          )}
+        </>
+      }
+      query={listQuery}
+      getSectionTitle={getDayHeading}
+      renderItem={(event) => <EventSummaryCard event={event} />}
+      empty={
+        <NoEventsView
+          view={view}
+          selectedDay={selectedDay}
+          isFiltered={Object.values(filter).some(Boolean)}
+          onClearFilter={() => setFilter({})}
+          onAddEvent={openEventForm}
+        />
+      }
+    />
+  )
 }
