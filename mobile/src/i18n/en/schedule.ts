@@ -87,7 +87,7 @@ export const schedule = {
     shortMonths: 'A shorter month uses its last day.',
     fifthWeek: 'Only in months that have five.',
   },
-  ordinals: { 1: 'first', 2: 'second', 3: 'third', 4: 'fourth', 5: 'fifth' },
+  ordinals: { first: 'first', second: 'second', third: 'third', fourth: 'fourth', fifth: 'fifth' },
   scopes: {
     save: 'Save changes',
     saveTitle: 'Change which dates?',

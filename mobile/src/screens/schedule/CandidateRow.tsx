@@ -5,6 +5,7 @@ import { Avatar } from '../../components/Avatar'
 import type { BadgeProps } from '../../components/Badge'
 import { IconButton } from '../../components/IconButton'
 import { ListRow } from '../../components/ListRow'
+import { AccoladeBadges } from '../accolades/AccoladeBadges'
 import { describeLastServed } from './dateText'
 import { WarningBadges } from './WarningBadges'
 
@@ -27,11 +28,6 @@ function listValidAccolades({ accolades, warnings }: CandidateRead): CandidateRe
 export function CandidateRow({ candidate, isBusy, isDisabled, onChoose }: CandidateRowProps) {
   const { t } = useTranslation()
   const badges: (BadgeProps | false)[] = [
-    ...listValidAccolades(candidate).map(({ name }): BadgeProps => ({
-      label: name,
-      tone: 'success',
-      icon: 'checkmark',
-    })),
     candidate.hasDeclined && { label: t('schedule.candidates.declined'), icon: 'close' },
     !candidate.isOfCampus && { label: t('schedule.candidates.otherCampus'), icon: 'location' },
     !candidate.hasJoined && { label: t('schedule.candidates.notJoined'), icon: 'mail' },
@@ -54,6 +50,7 @@ export function CandidateRow({ candidate, isBusy, isDisabled, onChoose }: Candid
       }
     >
       <WarningBadges warnings={candidate.warnings} otherBadges={badges} />
+      <AccoladeBadges accolades={listValidAccolades(candidate)} />
     </ListRow>
   )
 }

@@ -12,6 +12,7 @@ import { Section } from '../../components/Section'
 import { useSchedulePrefetch } from '../../hooks/schedule/calendar'
 import { joinDetails } from '../../utils/text'
 import { formatWallTime } from '../../utils/wallTime'
+import { SubstitutionsSection } from '../substitutions/SubstitutionsSection'
 import { ResponseButtons } from './ResponseButtons'
 
 export function NextShiftsSection({ home: { nextShifts } }: { home: HomeRead }) {
@@ -24,28 +25,31 @@ export function NextShiftsSection({ home: { nextShifts } }: { home: HomeRead }) 
   }
 
   return (
-    <Section
-      title={t('schedule.nextShifts.title')}
-      action={{
-        label: t('tabs.Schedule'),
-        accessibilityLabel: t('schedule.nextShifts.openSchedule'),
-        onPress: openSchedule,
-      }}
-    >
-      <RowGroup>
-        {nextShifts.map((shift) => (
-          <OwnShiftRow key={shift.id} shift={shift} />
-        ))}
-        {nextShifts.length === 0 && (
-          <ListRow
-            title={t('schedule.nextShifts.emptyTitle')}
-            subtitle={t('schedule.nextShifts.emptyMessage')}
-            leading={<IconTile icon="calendar-outline" />}
-            onPress={openSchedule}
-          />
-        )}
-      </RowGroup>
-    </Section>
+    <>
+      <Section
+        title={t('schedule.nextShifts.title')}
+        action={{
+          label: t('tabs.Schedule'),
+          accessibilityLabel: t('schedule.nextShifts.openSchedule'),
+          onPress: openSchedule,
+        }}
+      >
+        <RowGroup>
+          {nextShifts.map((shift) => (
+            <OwnShiftRow key={shift.id} shift={shift} />
+          ))}
+          {nextShifts.length === 0 && (
+            <ListRow
+              title={t('schedule.nextShifts.emptyTitle')}
+              subtitle={t('schedule.nextShifts.emptyMessage')}
+              leading={<IconTile icon="calendar-outline" />}
+              onPress={openSchedule}
+            />
+          )}
+        </RowGroup>
+      </Section>
+      <SubstitutionsSection />
+    </>
   )
 }
 

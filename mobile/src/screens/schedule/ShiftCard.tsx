@@ -7,6 +7,7 @@ import { Badge } from '../../components/Badge'
 import { Card, Divider } from '../../components/Card'
 import { Notice } from '../../components/Notice'
 import { getFirstName, joinDetails } from '../../utils/text'
+import { ShiftSubstitution } from '../substitutions/ShiftSubstitution'
 import { AssignButton } from './AssignButton'
 import { AssignmentRow } from './AssignmentRow'
 import { ResponseButtons } from './ResponseButtons'
@@ -89,6 +90,7 @@ export function ShiftCard({ event, shift }: ShiftCardProps) {
             canDecline={shift.canDecline}
             signUpWarnings={shift.myWarnings}
           />
+          <ShiftSubstitution shift={shift} />
           <AssignButton shift={shift} />
         </View>
       )}

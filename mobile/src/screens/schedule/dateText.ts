@@ -11,7 +11,7 @@ import {
   toRequestDate,
 } from '../../utils/wallTime'
 
-const ORDINAL_WEEKS = [1, 2, 3, 4, 5] as const
+const ORDINAL_WEEKS = ['first', 'second', 'third', 'fourth', 'fifth'] as const
 const MAX_RELATIVE_WEEKS = 12
 
 /** `second`, for a `week` of the month from 1 to 5. */
