@@ -7,6 +7,7 @@ import time_machine
 from dev.processes import wait_until
 from tests.client import get_refusal, record_queries
 from tests.factories.accolades import create_accolade, grant_accolade
+from tests.factories.alerts import deliver_alerts, register_push_token
 from tests.factories.duty import check_in_people
 from tests.factories.emergencies import (
     end_emergency,
@@ -18,6 +19,7 @@ from tests.factories.emergencies import (
 )
 from tests.factories.team import generate_id
 from watchpost.clock import get_now
+from watchpost.gateways.push import PushFailure
 from watchpost.models.members import Role
 from watchpost.services.emergencies import responses
 
@@ -153,6 +155,31 @@ async def test_first_outcome_stands(team, emergency):
 
     assert result["status"] == "false_alarm"
     assert await list_alert_titles(team, team.member) == ["False alarm: Medical"]
+
+
+async def test_all_clear_reaches_a_recipient_who_muted_incident_alerts(team, push_gateway):
+    await register_push_token(team.leader)
+    await team.leader.put_json("/me/alert-preferences/incident", {"isEnabled": False})
+    emergency = await raise_emergency(team, team.member)
+    await team.runtime.wait_for_background_tasks()
+
+    await end_emergency(team.member, emergency)
+    await team.runtime.wait_for_background_tasks()
+
+    assert (await list_alert_titles(team, team.leader))[-1] == "All clear: Medical"
+    titles = [recorded.payload.title for recorded in push_gateway.sent]
+    assert titles == ["Emergency alert", "Emergency update"]
+
+
+async def test_all_clear_push_outlasts_the_lifetime_of_a_call_for_help(team, push_gateway):
+    push_gateway.failures_by_token[await register_push_token(team.leader)] = PushFailure.TEMPORARY
+    await end_emergency(team.member, await raise_emergency(team, team.member))
+    await team.runtime.wait_for_background_tasks()
+
+    push_gateway.failures_by_token.clear()
+    await deliver_alerts(team.runtime, after=timedelta(minutes=30))
+
+    assert [recorded.payload.title for recorded in push_gateway.sent] == ["Emergency update"]
 
 
 async def test_incident_draft_holds_the_timeline_in_church_wall_time(team):

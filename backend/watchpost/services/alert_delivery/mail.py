@@ -39,7 +39,7 @@ async def _send_mail(mailer: Mailer, delivery: Delivery) -> bool:
     """Return False if the delivery needs a retry."""
     if not (delivery.is_deliverable and delivery.email) or delivery.alert.kind == AlertKind.CHAT:
         return True
-    text = get_notification_text(delivery.alert)
+    text = get_notification_text(delivery)
     body = f"{text.body}\n\nYou can choose which alerts you get under Settings in the app.\n"
     try:
         await mailer.send(Mail(delivery.email, f"Watchpost: {text.title}", body))

@@ -12,7 +12,6 @@ from watchpost.logs import log_exception
 from watchpost.runtime import Runtime
 from watchpost.services.alert_delivery.queue import (
     Delivery,
-    get_expiry_time,
     lease_deliveries,
     settle_deliveries,
 )
@@ -64,9 +63,8 @@ def _group_by_payload(
     for delivery in deliveries:
         if not (delivery.is_deliverable and delivery.user_id):
             continue
-        text = get_notification_text(delivery.alert)
-        expires_at = get_expiry_time(delivery.alert.kind, delivery.created_at)
-        payload = PushPayload(text.title, text.body, delivery.alert, expires_at)
+        text = get_notification_text(delivery)
+        payload = PushPayload(text.title, text.body, delivery.alert, delivery.expires_at)
         for recipient in recipients_by_user.get(delivery.user_id, []):
             if recipient.device_session_id not in delivery.delivered_device_ids:
                 groups[payload][recipient] = delivery

@@ -19,7 +19,7 @@ from watchpost.schemas.alerts import AlertReference
 MIN_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(minutes=15)
 DEFAULT_DELIVERY_LIFETIME = timedelta(days=1)
-# A late emergency push would send people to something that is over.
+# A late call for help would send people to something that is over.
 DELIVERY_LIFETIMES = {AlertKind.EMERGENCY: timedelta(minutes=5), AlertKind.CHAT: timedelta(hours=6)}
 
 
@@ -29,16 +29,15 @@ class Delivery:
 
     alert: AlertReference
     created_at: datetime
+    expires_at: datetime
+    # True for the all-clear or the false alarm of an emergency.
+    is_emergency_outcome: bool
     membership_id: UUID
     user_id: UUID | None
     email: str | None
     delivered_device_ids: frozenset[UUID]
     # False if the alert is stale or read, or the recipient no longer receives its kind.
     is_deliverable: bool
-
-
-def get_expiry_time(kind: AlertKind, created_at: datetime) -> datetime:
-    return created_at + DELIVERY_LIFETIMES.get(kind, DEFAULT_DELIVERY_LIFETIME)
 
 
 async def lease_deliveries(
@@ -94,12 +93,19 @@ async def settle_deliveries(
 def _build_delivery(
     record: AlertRecord, membership: Membership, church: Church, emergency_ended_at: datetime | None
 ) -> Delivery:
-    is_stale = get_now() >= get_expiry_time(record.kind, record.created_at) or (
-        record.kind == AlertKind.EMERGENCY and emergency_ended_at is not None
+    is_outcome = emergency_ended_at is not None and record.created_at >= emergency_ended_at
+    is_superseded = emergency_ended_at is not None and not is_outcome
+    expires_at = record.created_at + (
+        DEFAULT_DELIVERY_LIFETIME
+        if is_outcome
+        else DELIVERY_LIFETIMES.get(record.kind, DEFAULT_DELIVERY_LIFETIME)
     )
+    is_stale = is_superseded or get_now() >= expires_at
     return Delivery(
         alert=AlertReference.model_validate(record),
         created_at=record.created_at,
+        expires_at=expires_at,
+        is_emergency_outcome=is_outcome,
         membership_id=membership.id,
         user_id=membership.user_id,
         email=membership.email,

@@ -2,9 +2,8 @@
 
 from typing import NamedTuple
 
-from watchpost.models.alerts import AlertSubject
 from watchpost.models.churches import AlertKind
-from watchpost.schemas.alerts import AlertReference
+from watchpost.services.alert_delivery.queue import Delivery
 
 
 class NotificationText(NamedTuple):
@@ -13,7 +12,7 @@ class NotificationText(NamedTuple):
 
 
 DRILL_TEXT = NotificationText("Drill", "This is only a drill. Open Watchpost for details.")
-# An all-clear is not of the emergency kind, and is not an incident report either.
+# An all-clear must not read as another call for help.
 EMERGENCY_UPDATE_TEXT = NotificationText("Emergency update", "Open Watchpost for the latest.")
 TEXTS = {
     AlertKind.INCIDENT: NotificationText("Incident report", "Open Watchpost to see what’s new."),
@@ -25,9 +24,9 @@ TEXTS = {
 }
 
 
-def get_notification_text(alert: AlertReference) -> NotificationText:
-    if alert.is_drill:
+def get_notification_text(delivery: Delivery) -> NotificationText:
+    if delivery.alert.is_drill:
         return DRILL_TEXT
-    if alert.subject == AlertSubject.EMERGENCY and alert.kind != AlertKind.EMERGENCY:
+    if delivery.is_emergency_outcome:
         return EMERGENCY_UPDATE_TEXT
-    return TEXTS[alert.kind]
+    return TEXTS[delivery.alert.kind]

@@ -55,8 +55,7 @@ def build_alert(emergency: EmergencyRead) -> AlertContent:
     location = ", ".join(filter(None, [emergency.location, emergency.campus_name]))
     raised_time = format_time(emergency.raised_at)
     return AlertContent(
-        # The emergency kind's push is a call for help, which an all-clear must not repeat.
-        kind=AlertKind.INCIDENT if emergency.ended_at else AlertKind.EMERGENCY,
+        kind=AlertKind.EMERGENCY,
         title=_label_drill(f"{headline}: {TYPE_NAMES[emergency.type]}", emergency.is_drill),
         body=f"{location}. Raised by {emergency.raised_by.name} at {raised_time}.",
         subject=AlertSubject.EMERGENCY,
