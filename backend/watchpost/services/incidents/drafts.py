@@ -120,7 +120,7 @@ async def read_draft(session: Session, actor: Actor, incident_id: UUID) -> Incid
 
 
 async def delete_draft(session: Session, actor: Actor, editor: Editor, incident_id: UUID) -> None:
-    await _lock_incidents_of_author(session, actor)
+    await lock_incidents_of_author(session, actor)
     draft = await session.get(Incident, incident_id)
     if draft is None or draft.created_by_id != actor.id:
         return
@@ -161,7 +161,7 @@ def is_conflict(incident: Incident, editor: Editor, content: IncidentContent) ->
 
 async def lock_or_create_incident(session: Session, actor: Actor, incident_id: UUID) -> Incident:
     """Return the actor's incident. A new one is at revision 0 until `write_content`."""
-    await _lock_incidents_of_author(session, actor)
+    await lock_incidents_of_author(session, actor)
     incident = await find_retried_create(session, actor, Incident, incident_id)
     if incident is None:
         incident = Incident(id=incident_id, church_id=actor.church.id, created_by_id=actor.id)
@@ -200,7 +200,7 @@ def _has_content(incident: Incident, content: IncidentContent) -> bool:
     return all(getattr(incident, field_name) == value for field_name, value in content)
 
 
-async def _lock_incidents_of_author(session: Session, actor: Actor) -> None:
+async def lock_incidents_of_author(session: Session, actor: Actor) -> None:
     # One lock for all of them, because a draft and its copies share photos.
     await acquire_lock(session, f"incidents:{actor.id}")
 
