@@ -24,37 +24,30 @@ const MAX_SIDE_PIXELS = 1600
 const JPEG_QUALITY = 0.8
 
 export function createPhotoPicker(fileStore: FileStore): PhotoPicker {
-  async function resizePhoto({ uri }: ImagePicker.ImagePickerAsset): Promise<PickedPhoto> {
+  async function resizePhotos(
+    assets: ImagePicker.ImagePickerAsset[],
+    maxCount = assets.length,
+  ): Promise<PickedPhoto[]> {
+    const photos: PickedPhoto[] = []
     try {
-      // The decoded image is upright, while the picker's dimensions may not be.
-      const original = await ImageManipulator.manipulate(uri).renderAsync()
-      const longerSide = original.width >= original.height ? 'width' : 'height'
-      const resized = await ImageManipulator.manipulate(original)
-        .resize({ [longerSide]: Math.min(original[longerSide], MAX_SIDE_PIXELS) })
-        .renderAsync()
-      const photo = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
-      original.release()
-      resized.release()
-      return { uri: photo.uri, width: photo.width, height: photo.height }
+      // One at a time, because a decoded photo takes tens of megabytes.
+      for (const { uri } of assets.slice(0, maxCount)) {
+        photos.push(await resizePhoto(uri))
+      }
+      return photos
+    } catch (error) {
+      photos.forEach(({ uri }) => fileStore.deleteFile(uri))
+      throw error
     } finally {
-      // The picker's copy can carry GPS tags.
-      fileStore.deleteFile(uri)
+      // The picker's copies can carry GPS tags.
+      assets.forEach(({ uri }) => fileStore.deleteFile(uri))
     }
-  }
-
-  async function resizePhotos(assets: ImagePicker.ImagePickerAsset[]): Promise<PickedPhoto[]> {
-    const photos = []
-    // One at a time, because a decoded photo takes tens of megabytes.
-    for (const asset of assets) {
-      photos.push(await resizePhoto(asset))
-    }
-    return photos
   }
 
   return {
     async pickPhotos(source, maxCount) {
       const result = source === 'camera' ? await openCamera() : await openLibrary(maxCount)
-      return resizePhotos(result.assets?.slice(0, maxCount) ?? [])
+      return resizePhotos(result.assets ?? [], maxCount)
     },
 
     async recoverPhotos() {
@@ -62,6 +55,19 @@ export function createPhotoPicker(fileStore: FileStore): PhotoPicker {
       return resizePhotos(result && 'assets' in result ? (result.assets ?? []) : [])
     },
   }
+}
+
+async function resizePhoto(uri: string): Promise<PickedPhoto> {
+  // The decoded image is upright, while the picker's dimensions may not be.
+  const original = await ImageManipulator.manipulate(uri).renderAsync()
+  const longerSide = original.width >= original.height ? 'width' : 'height'
+  const resized = await ImageManipulator.manipulate(original)
+    .resize({ [longerSide]: Math.min(original[longerSide], MAX_SIDE_PIXELS) })
+    .renderAsync()
+  const photo = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+  original.release()
+  resized.release()
+  return { uri: photo.uri, width: photo.width, height: photo.height }
 }
 
 async function openCamera(): Promise<ImagePicker.ImagePickerResult> {
