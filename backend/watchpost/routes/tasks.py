@@ -30,7 +30,7 @@ TaskFilterQuery = Annotated[queries.TaskFilter, Depends(get_task_filter)]
 
 
 @router.get("/board")
-async def get_task_board(
+async def read_task_board(
     session: Transaction, actor: MemberActor, task_filter: TaskFilterQuery
 ) -> TaskBoardRead:
     """Returns the first page of each column. `list_tasks` continues from its `nextCursor`."""
@@ -54,7 +54,7 @@ async def create_task(session: Transaction, actor: MemberActor, body: TaskCreate
 
 
 @router.get("/{task_id}")
-async def get_task(session: Transaction, actor: MemberActor, task_id: UUID) -> TaskRead:
+async def read_task(session: Transaction, actor: MemberActor, task_id: UUID) -> TaskRead:
     return await queries.read_task(session, actor, task_id)
 
 

@@ -1,7 +1,7 @@
 from tests.access.table import Call, Level, add_row, add_static_row
 from tests.factories.tasks import build_checklist, build_task, create_task
 
-add_static_row("get_task_board", Level.MEMBER)
+add_static_row("read_task_board", Level.MEMBER)
 add_static_row("list_tasks", Level.MEMBER, Call(params={"status": "done"}))
 
 
@@ -10,7 +10,7 @@ async def arrange_task_creation(team, _owner):
     return Call(json=build_task(campusId=team.campus_id))
 
 
-@add_row("get_task", Level.MEMBER, is_scoped=True)
+@add_row("read_task", Level.MEMBER, is_scoped=True)
 @add_row("delete_task", Level.MEMBER, is_scoped=True)
 async def arrange_own_task(_team, owner):
     return Call(path=((await create_task(owner))["id"],))
