@@ -1,7 +1,7 @@
 import type { ScreenMap } from '../../navigation/types'
 
 export type WatchlistRoutes = {
-  Watchlist: { subjectId?: string } | undefined
+  Watchlist: { subjectId?: string; incidentId?: string } | undefined
 }
 
 export const watchlistScreens: ScreenMap<WatchlistRoutes> = {}
