@@ -17,6 +17,8 @@ function createProject(platform, testMatch) {
     rootDir: __dirname,
     roots: ['<rootDir>/tests', '<rootDir>/src'],
     testMatch,
+    // Clearing a fake immediate after `useRealTimers` leaves Node's event loop spinning.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
