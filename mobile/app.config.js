@@ -57,5 +57,6 @@ module.exports = {
     ['expo-secure-store', { configureAndroidBackup: false }],
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
+    require('./plugins/withRecentsScreenshotDisabled'),
   ],
 }

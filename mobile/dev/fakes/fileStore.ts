@@ -43,6 +43,8 @@ export function createFakeFileStore(state: FakeState): FileStore {
     deleteFile(uri) {
       delete state[uri.split('#')[1]]
     },
+    readDataUrl: async (uri) =>
+      uri.startsWith('data:') ? uri : fetchDataUrl({ uri, headers: {} }),
     async shareFile(source, name) {
       const href = URL.createObjectURL(await fetchBlob(source))
       Object.assign(document.createElement('a'), { href, download: name }).click()

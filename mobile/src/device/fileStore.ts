@@ -20,6 +20,8 @@ export interface FileStore {
   listFileNames(area: FileArea): string[]
   getFileUri(area: FileArea, name: string): string
   deleteFile(uri: string): void
+  /** Reads a JPEG into memory, so that its file can be deleted at once. */
+  readDataUrl(uri: string): Promise<string>
   /** Downloads a file, offers it in the share sheet, and leaves it among the temporary files. */
   shareFile(source: RemoteSource, name: string, mimeType: string): Promise<void>
   /** The value to append to a `FormData` to upload the file. */
@@ -92,6 +94,8 @@ export const nativeFileStore: FileStore = {
   getFileUri: (area, name) => new File(Paths.document, area, name).uri,
 
   deleteFile: (uri) => deleteIfPresent(new File(uri)),
+
+  readDataUrl: async (uri) => `data:image/jpeg;base64,${await new File(uri).base64()}`,
 
   async shareFile(source, name, mimeType) {
     await shareAsync((await downloadTemporaryFile(source, name)).uri, { mimeType })
