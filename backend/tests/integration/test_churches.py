@@ -98,6 +98,13 @@ async def test_unknown_time_zone_is_refused(newcomer, time_zone):
 
 
 async def test_time_zones_are_listed_with_their_offsets(newcomer):
-    assert {"name": "Asia/Kolkata", "utcOffsetMinutes": 330} in await newcomer.get_json(
-        "/time-zones"
-    )
+    zones = await newcomer.get_json("/time-zones")
+
+    assert {"name": "Asia/Kolkata", "aliases": ["Asia/Calcutta"], "utcOffsetMinutes": 330} in zones
+
+
+async def test_time_zone_list_has_current_names_only(newcomer):
+    names = {zone["name"] for zone in await newcomer.get_json("/time-zones")}
+
+    assert {"America/Detroit", "Europe/Amsterdam", "UTC"} <= names
+    assert not {"US/Michigan", "Chile/EasterIsland", "Etc/GMT+5"} & names

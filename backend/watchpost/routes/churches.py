@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from watchpost.routes.dependencies import SignedInCaller, Transaction
 from watchpost.schemas.account import AccountRead
 from watchpost.schemas.churches import ChurchCreate, TimeZoneRead
-from watchpost.services import churches
+from watchpost.services import churches, time_zones
 
 router = APIRouter()
 
@@ -17,4 +17,4 @@ async def create_church(
 
 @router.get("/time-zones")
 async def list_time_zones(_caller: SignedInCaller) -> list[TimeZoneRead]:
-    return churches.list_time_zones()
+    return time_zones.list_time_zones()

@@ -10,12 +10,12 @@ from watchpost.schemas.base import Name, Schema, limit_text
 
 
 @cache
-def get_time_zone_names() -> frozenset[str]:
+def _get_time_zone_names() -> frozenset[str]:
     return frozenset(name for name in available_timezones() if "/" in name or name == "UTC")
 
 
 def _validate_time_zone(name: str) -> str:
-    if name not in get_time_zone_names():
+    if name not in _get_time_zone_names():
         raise ValueError("must be an IANA time zone name, such as America/Chicago")
     return name
 
@@ -41,4 +41,6 @@ class ChurchRead(Schema):
 
 class TimeZoneRead(Schema):
     name: str
+    # Legacy names that a phone may report for this zone, such as Asia/Calcutta.
+    aliases: list[str]
     utc_offset_minutes: int

@@ -1,13 +1,10 @@
-from zoneinfo import ZoneInfo
-
-from watchpost.clock import get_now
 from watchpost.database import Session
 from watchpost.errors import ApiError, IdConflictError
 from watchpost.models.audit import AuditAction
 from watchpost.models.churches import Campus, Church
 from watchpost.models.members import Membership, MembershipCampus, MembershipStatus, Role
 from watchpost.schemas.account import AccountRead
-from watchpost.schemas.churches import ChurchCreate, TimeZoneRead, get_time_zone_names
+from watchpost.schemas.churches import ChurchCreate
 from watchpost.services.account import read_account
 from watchpost.services.actor import Actor, Caller
 from watchpost.services.audit import record_audit_entry
@@ -66,15 +63,3 @@ async def create_church(session: Session, caller: Caller, request: ChurchCreate)
     actor = Actor(membership, church)
     record_audit_entry(session, actor, AuditAction.CHURCH_CREATED, church.id, church.name)
     return await read_account(session, user, actor)
-
-
-def list_time_zones() -> list[TimeZoneRead]:
-    return [
-        TimeZoneRead(name=name, utc_offset_minutes=_get_utc_offset_minutes(name))
-        for name in sorted(get_time_zone_names())
-    ]
-
-
-def _get_utc_offset_minutes(time_zone: str) -> int:
-    offset = get_now().astimezone(ZoneInfo(time_zone)).utcoffset()
-    return int(offset.total_seconds()) // 60 if offset else 0
