@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from watchpost.database import Session
+from watchpost.models.audit import AuditAction, AuditLog
 from watchpost.models.media import MediaPurpose
 from watchpost.models.members import Membership, MembershipStatus
 from watchpost.models.users import User
@@ -24,7 +25,7 @@ async def read_account(session: Session, user: User, actor: Actor | None) -> Acc
         email=user.email,
         display_name=user.display_name,
         membership=await _read_own_membership(session, actor) if actor else None,
-        is_deactivated=actor is None and await _has_deactivated_membership(session, user),
+        is_deactivated=actor is None and await _was_last_deactivated(session, user),
         is_push_available=session.runtime.gateways.push is not None,
     )
 
@@ -81,12 +82,17 @@ async def _read_own_membership(session: Session, actor: Actor) -> OwnMembershipR
     )
 
 
-async def _has_deactivated_membership(session: Session, user: User) -> bool:
+async def _was_last_deactivated(session: Session, user: User) -> bool:
+    """True if the membership that ended most recently was deactivated, and still is."""
     rows = await session.exec(
-        select(Membership.id).where(
-            Membership.email == user.email,
+        select(AuditLog.action, col(Membership.status))
+        .join(Membership, col(Membership.id) == AuditLog.target_id)
+        .where(
             Membership.user_id == user.id,
-            Membership.status == MembershipStatus.DEACTIVATED,
+            AuditLog.church_id == Membership.church_id,
+            col(AuditLog.action).in_([AuditAction.MEMBER_DEACTIVATED, AuditAction.MEMBER_LEFT]),
         )
+        .order_by(col(AuditLog.created_at).desc())
+        .limit(1)
     )
-    return rows.first() is not None
+    return rows.first() == (AuditAction.MEMBER_DEACTIVATED, MembershipStatus.DEACTIVATED)

@@ -61,6 +61,14 @@ async def test_account_that_left_does_not_read_as_deactivated(team):
     assert (account["membership"], account["isDeactivated"]) == (None, False)
 
 
+async def test_leaving_supersedes_an_earlier_deactivation_by_another_church(team, other_team):
+    await other_team.deactivate_person(other_team.member)
+    await join_team(team, other_team.member)
+    parse_success(await leave_church(other_team.member))
+
+    assert (await other_team.member.get_json("/me"))["isDeactivated"] is False
+
+
 async def test_admin_cannot_bring_back_someone_who_left(team):
     parse_success(await leave_church(team.member))
 
