@@ -5,7 +5,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 
 from tests.client import get_refusal, record_queries
-from tests.factories.team import load_rows
+from tests.factories.team import generate_id, load_rows
 from watchpost.models.audit import AuditAction, AuditLog
 from watchpost.models.members import Membership, MembershipStatus, Role
 
@@ -168,3 +168,14 @@ async def test_database_refuses_changes_to_the_audit_log(team, statement):
 
     [entry] = await load_rows(team.runtime, AuditLog)
     assert entry.actor_name == "Dana Whitlock"
+
+
+async def test_archived_campus_cannot_be_added_to_a_member(team):
+    campus = await team.admin.post_json("/campuses", {"id": generate_id(), "name": "East Campus"})
+    await team.admin.patch_json(f"/campuses/{campus['id']}", {"isArchived": True})
+
+    response = await team.admin.patch(
+        f"/members/{team.member.id}", json={"campusIds": [campus["id"]]}
+    )
+
+    assert get_refusal(response) == (409, "campus_archived")

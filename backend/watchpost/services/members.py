@@ -17,6 +17,7 @@ from watchpost.schemas.base import Name, Page, Topic
 from watchpost.schemas.members import InviteRead, MemberRead, MemberUpdate
 from watchpost.services.actor import Actor
 from watchpost.services.audit import record_audit_entry
+from watchpost.services.campuses import CampusArchivedError
 from watchpost.services.held_accolades import load_held_accolades
 from watchpost.services.pagination import Ordering, PageRequest, fetch_page
 from watchpost.services.people import build_person, load_campus_ids
@@ -108,8 +109,11 @@ async def set_campuses(
     session: Session, actor: Actor, membership: Membership, campus_ids: Collection[UUID]
 ) -> bool:
     """Replace the member's campuses, and return whether they changed."""
-    new_ids = {campus.id for campus in await get_records(session, actor, Campus, campus_ids)}
+    campuses = await get_records(session, actor, Campus, campus_ids)
+    new_ids = {campus.id for campus in campuses}
     current_ids = set((await load_campus_ids(session, [membership.id]))[membership.id])
+    if any(campus.is_archived and campus.id not in current_ids for campus in campuses):
+        raise CampusArchivedError
     await session.exec(
         delete(MembershipCampus).where(
             col(MembershipCampus.membership_id) == membership.id,
