@@ -34,6 +34,27 @@ class DateMeaning(StrEnum):
     EXPIRES = "expires"
 
 
+class RosterEncoding(StrEnum):
+    """The legacy encodings in which spreadsheets save CSV. Each value is a Python codec's name."""
+
+    CP1252 = "cp1252"
+    MAC_ROMAN = "mac_roman"
+    CP1250 = "cp1250"
+    CP1251 = "cp1251"
+    CP1253 = "cp1253"
+    CP1254 = "cp1254"
+    CP1255 = "cp1255"
+    CP1256 = "cp1256"
+    CP1257 = "cp1257"
+    CP1258 = "cp1258"
+    CP850 = "cp850"
+    CP874 = "cp874"
+    CP932 = "cp932"
+    CP949 = "cp949"
+    CP950 = "cp950"
+    GB18030 = "gb18030"
+
+
 class RosterColumnMapping(Schema):
     index: Annotated[int, Field(ge=0, lt=MAX_COLUMN_COUNT)]
     field: RosterField
@@ -55,6 +76,7 @@ class RosterImportOptions(Schema):
     # Only the changed columns. A field that one of them takes is removed from any other column.
     columns: list[RosterColumnMapping] = Field(default_factory=list, max_length=MAX_COLUMN_COUNT)
     date_order: DateOrder | None = None
+    encoding: RosterEncoding | None = None
     sheet_name: Annotated[str, limit_text(100)] | None = None
 
 
@@ -96,7 +118,20 @@ class DateMeaningQuestion(Schema):
     accolade_name: str
 
 
-RosterQuestion = MissingColumnQuestion | DateOrderQuestion | DateMeaningQuestion
+class RosterEncodingRead(Schema):
+    name: RosterEncoding
+    # The file's words that have non-ASCII characters, as this encoding reads them.
+    sample_words: list[str]
+
+
+class EncodingQuestion(Schema):
+    """Answered by `encoding`. Until then, the rows are read in the encoding `guess`."""
+
+    code: Literal["encoding"]
+    guess: RosterEncodingRead
+
+
+RosterQuestion = EncodingQuestion | MissingColumnQuestion | DateOrderQuestion | DateMeaningQuestion
 
 
 class RosterProblemCode(StrEnum):
@@ -159,6 +194,9 @@ class RosterPreviewRead(Schema):
     # The workbook's sheets and the one that was read. Empty and None for a text file.
     sheet_names: list[str]
     sheet_name: str | None
+    # The possible encodings and the one that was used. Empty and None for XLSX and Unicode text.
+    encodings: list[RosterEncodingRead]
+    encoding: RosterEncoding | None
     columns: list[RosterColumnRead]
     # The order that was answered or detected, if any date depends on it.
     date_order: DateOrder | None

@@ -9,6 +9,7 @@ from watchpost.errors import ApiError
 from watchpost.models.accolades import Accolade
 from watchpost.models.members import Membership
 from watchpost.schemas.roster_import import (
+    EncodingQuestion,
     MissingColumnQuestion,
     RosterColumnRead,
     RosterField,
@@ -49,7 +50,7 @@ async def preview_roster(
 def build_preview(
     content: bytes, options: RosterImportOptions, catalog: ChurchCatalog
 ) -> RosterPreviewRead:
-    table = read_table(content, options.sheet_name)
+    table = read_table(content, options.sheet_name, options.encoding)
     headers, table_rows = split_header(table.rows)
     if not table_rows:
         raise RosterEmptyError
@@ -61,10 +62,14 @@ def build_preview(
     row_reader = RowReader(columns, date_reader, catalog)
     rows = [row_reader.read_row(row) for row in table_rows]
     questions = [*_list_missing_columns(columns), *date_reader.list_questions()]
+    if table.encoding.needs_answer:
+        questions.insert(0, EncodingQuestion(code="encoding", guess=table.encoding.candidates[0]))
     counts = Counter(row.status for row in rows)
     return RosterPreviewRead(
         sheet_names=table.sheet_names,
         sheet_name=table.sheet_name,
+        encodings=table.encoding.candidates,
+        encoding=table.encoding.selected,
         columns=[_build_column(column) for column in columns],
         date_order=date_reader.date_order,
         questions=questions,

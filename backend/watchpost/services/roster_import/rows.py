@@ -31,6 +31,10 @@ NAME_ADAPTER: TypeAdapter[str] = TypeAdapter(Name)
 EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(EmailAddress)
 PHONE_ADAPTER: TypeAdapter[str] = TypeAdapter(PhoneNumber)
 
+# A subset of the valid addresses, if the domain is valid. The lookahead bounds both lengths.
+PLAIN_EMAIL_PATTERN = re.compile(
+    r"(?=[^@]{1,64}@.{1,180}$)[\w+-]+(?:\.[\w+-]+)*@(?P<domain>[\w.-]+)", re.ASCII
+)
 DASH_PATTERN = re.compile("[\u2010-\u2015\u2212]")
 EXTENSION_PATTERN = re.compile(r",? ?(ext(ension)?\.?|x) ?", re.IGNORECASE)
 # Tried in order, so that a campus whose name holds "and" or a comma is not split.
@@ -47,6 +51,8 @@ class RowReader:
         # Most rows repeat the same few values.
         self._find_campus_id = cache(catalog.find_campus_id)
         self._is_placeholder = cache(is_placeholder)
+        self._is_normalized_domain = cache(_is_normalized_domain)
+        self._find_role = cache(find_role)
         self._row_numbers_by_email: dict[str, int] = {}
         self._indexes_by_field: dict[RosterField, list[int]] = defaultdict(list)
         for column in columns:
@@ -117,6 +123,10 @@ class RowReader:
         if not text:
             problems.add_problem(RosterProblemCode.MISSING_EMAIL)
             return ""
+        # Validating a domain is slow, and a roster has few distinct ones.
+        match = PLAIN_EMAIL_PATTERN.fullmatch(text)
+        if match and self._is_normalized_domain(match["domain"].lower()):
+            return text.lower()
         return _validate_text(EMAIL_ADAPTER, text, RosterProblemCode.INVALID_EMAIL, problems)
 
     def _read_phone(self, row: TableRow, problems: RowProblems) -> str:
@@ -127,7 +137,7 @@ class RowReader:
 
     def _read_role(self, row: TableRow, problems: RowProblems) -> Role:
         text = self._get_optional_text(row, RosterField.ROLE)
-        role = find_role(text)
+        role = self._find_role(text)
         if text and role is None:
             problems.add_problem(RosterProblemCode.UNKNOWN_ROLE, text)
         return role or Role.MEMBER
@@ -156,6 +166,15 @@ class RowReader:
             if not self._is_placeholder(part)
             for name in self._split_campus_names(part, separators[1:])
         ]
+
+
+def _is_normalized_domain(domain: str) -> bool:
+    """True if `domain` is valid, and `EmailAddress` leaves it unchanged."""
+    address = f"a@{domain}"
+    try:
+        return EMAIL_ADAPTER.validate_python(address) == address
+    except ValidationError:
+        return False
 
 
 def _validate_text(

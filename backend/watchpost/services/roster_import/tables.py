@@ -10,12 +10,12 @@ from contextlib import closing
 from dataclasses import dataclass, field
 from datetime import datetime
 
-import ftfy
 import openpyxl
 from openpyxl.utils.datetime import WINDOWS_EPOCH
 
 from watchpost.errors import ApiError, TooLargeError
-from watchpost.schemas.roster_import import MAX_COLUMN_COUNT, RosterField
+from watchpost.schemas.roster_import import MAX_COLUMN_COUNT, RosterEncoding, RosterField
+from watchpost.services.roster_import.encodings import EncodingChoice, decode_text
 from watchpost.services.roster_import.vocabulary import find_header_field
 
 MEGABYTE = 1024 * 1024
@@ -68,19 +68,20 @@ class Table:
     sheet_names: list[str] = field(default_factory=list)
     # The day from which a date cell that lost its format counts.
     date_epoch: datetime = WINDOWS_EPOCH
+    encoding: EncodingChoice = field(default_factory=EncodingChoice)
 
 
 def is_email_like(text: str) -> bool:
     return EMAIL_PATTERN.fullmatch(text) is not None
 
 
-def read_table(content: bytes, sheet_name: str | None) -> Table:
+def read_table(content: bytes, sheet_name: str | None, encoding: RosterEncoding | None) -> Table:
     if len(content) > MAX_FILE_BYTES:
         raise TooLargeError(f"A roster file is limited to {MAX_FILE_BYTES // MEGABYTE} MB.")
     try:
         if content.startswith(ZIP_SIGNATURE):
             return _read_workbook(content, sheet_name)
-        return _read_text(content)
+        return _read_text(content, encoding)
     except ApiError:
         raise
     except Exception as error:
@@ -88,8 +89,8 @@ def read_table(content: bytes, sheet_name: str | None) -> Table:
         raise RosterUnreadableError from error
 
 
-def _read_text(content: bytes) -> Table:
-    text, _encoding = ftfy.guess_bytes(content)
+def _read_text(content: bytes, encoding: RosterEncoding | None) -> Table:
+    text, encoding_choice = decode_text(content, encoding)
     if "\x00" in text:
         raise RosterUnreadableError
     # Names and campus lists hold commas too, so the delimiter is the one that isolates the
@@ -97,7 +98,8 @@ def _read_text(content: bytes) -> Table:
     lines = [line for line in text.splitlines() if "@" in line or "mail" in line.lower()][:100]
     delimiter = max(DELIMITERS, key=lambda candidate: _count_email_cells(lines, candidate))
     stream = io.StringIO(text.removeprefix("\ufeff"), newline="")
-    return Table(_collect_rows(csv.reader(stream, delimiter=delimiter, skipinitialspace=True)))
+    rows = _collect_rows(csv.reader(stream, delimiter=delimiter, skipinitialspace=True))
+    return Table(rows, encoding=encoding_choice)
 
 
 def _count_email_cells(lines: list[str], delimiter: str) -> int:
@@ -162,7 +164,9 @@ def _format_cell(value: object) -> str:
         return value.date().isoformat()
     if isinstance(value, float) and value.is_integer():
         return str(int(value))
-    text = INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", str(value)))
+    text = str(value)
+    if not text.isascii():
+        text = INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", text))
     if "\n" not in text:
         return " ".join(text.split())
     lines = (" ".join(line.split()) for line in text.splitlines())
