@@ -1,7 +1,10 @@
 import type { ScreenMap } from '../../navigation/types'
+import { RosterImportScreen } from './RosterImportScreen'
 
 export type RosterImportRoutes = {
   RosterImport: undefined
 }
 
-export const rosterImportScreens: ScreenMap<RosterImportRoutes> = {}
+export const rosterImportScreens: ScreenMap<RosterImportRoutes> = {
+  RosterImport: { component: RosterImportScreen, requiredRole: 'admin' },
+}

@@ -1,0 +1,29 @@
+import { View } from 'react-native'
+
+import type { RosterColumnRead } from '../../api/generated/types.gen'
+import { Badge } from '../../components/Badge'
+import { Card } from '../../components/Card'
+import { ListRow } from '../../components/ListRow'
+import { describeTarget, getColumnName } from './wording'
+
+export function ColumnCard({ column, onPress }: { column: RosterColumnRead; onPress: () => void }) {
+  const isIgnored = column.field === 'ignored'
+  return (
+    <Card isFlush>
+      <ListRow
+        title={getColumnName(column)}
+        subtitle={column.sampleValues.join(', ')}
+        subtitleLineCount={1}
+        onPress={onPress}
+      >
+        <View className="flex-row pt-1">
+          <Badge
+            label={describeTarget(column, column.accoladeName)}
+            tone={isIgnored ? 'neutral' : 'info'}
+            icon={isIgnored ? 'remove' : 'arrow-forward'}
+          />
+        </View>
+      </ListRow>
+    </Card>
+  )
+}
