@@ -1,3 +1,45 @@
-export const operationsSummary = {}
+export const operationsSummary = {
+  title: 'Readiness',
+  badge: '{{count}} to fix',
+  total_one: '1 thing to fix',
+  total_other: '{{count}} things to fix',
+  totalHint: 'For the next 7 days. Tap one to fix it.',
+  ready: 'You’re ready',
+  readyHint: 'Nothing needs fixing for the next 7 days.',
+  sections: {
+    openShifts: 'Open slots',
+    unansweredAssignments: 'Not answered',
+    substitutionRequests: 'Cover requests',
+    unqualifiedAssignments: 'Lapsed accolades',
+    unreachableMembers: 'Alerts can’t reach',
+    overdueTasks: 'Overdue checks',
+    unreviewedIncidents: 'Reports to review',
+  },
+  sectionTitle: '{{title}} ({{count}})',
+  showMore: 'Show {{count}} more',
+  omitted: '{{count}} more will show as you fix these.',
+  openCount: '{{count}} open',
+  unreachableReasons: {
+    not_joined: 'Hasn’t joined yet',
+    emergency_alerts_muted: 'Emergency alerts off',
+    no_push_device: 'Notifications not on',
+  },
+  due: 'Due {{date}}',
+  unassigned: 'Not assigned',
+  chart: {
+    title: 'Incidents by month',
+    period: 'Period',
+    total_one: '1 incident',
+    total_other: '{{count}} incidents',
+    empty: 'No reports have been submitted in the last 12 months.',
+  },
+  slots: {
+    title: 'Slots filled',
+    filled: '{{acceptedCount}} of {{slotCount}} · {{percent}}%',
+    none: 'No shifts',
+  },
+  nextWeek: 'Next 7 days',
+  lastYear: 'Last 12 months',
+}
 
 export const operationsSummaryErrors = {}

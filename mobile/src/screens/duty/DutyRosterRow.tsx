@@ -1,0 +1,77 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { DutyRosterEntryRead } from '../../api/generated/types.gen'
+import { AppText } from '../../components/AppText'
+import { Avatar } from '../../components/Avatar'
+import { Button } from '../../components/Button'
+import { ListRow } from '../../components/ListRow'
+import { ActionSheet } from '../../components/overlays/ActionSheet'
+import { useCreateCheckIn, useDeleteCheckIn } from '../../hooks/duty'
+import { callPhoneNumber } from '../../utils/phoneCalls'
+import { joinDetails } from '../../utils/text'
+import { formatTime, formatTimeRange } from '../../utils/wallTime'
+import { CallPersonButton } from './CallPersonButton'
+
+export function DutyRosterRow({ entry }: { entry: DutyRosterEntryRead }) {
+  const { t } = useTranslation()
+  const createCheckIn = useCreateCheckIn()
+  const deleteCheckIn = useDeleteCheckIn()
+  const [isMenuOpen, setIsMenuOpen] = useState(false)
+  const { person, phone } = entry
+  const request = { path: { assignment_id: entry.assignmentId } }
+  const post = joinDetails(entry.roleName, entry.campusName)
+
+  return (
+    <>
+      <ListRow
+        leading={<Avatar person={person} />}
+        title={person.name}
+        subtitle={post}
+        onPress={entry.canUndoCheckIn ? () => setIsMenuOpen(true) : undefined}
+        action={
+          entry.canCheckIn ? (
+            <Button
+              label={t('duty.checkIn')}
+              accessibilityLabel={t('duty.checkInPerson', { name: person.name })}
+              variant="tinted"
+              isCompact
+              requiresConnection
+              isBusy={createCheckIn.isPending}
+              onPress={() => createCheckIn.perform(request)}
+            />
+          ) : (
+            phone && <CallPersonButton name={person.name} phone={phone} />
+          )
+        }
+      >
+        <AppText variant="secondary" color={entry.checkedInAt ? 'success' : 'secondary'}>
+          {entry.checkedInAt
+            ? t('duty.checkedInAt', { time: formatTime(entry.checkedInAt) })
+            : formatTimeRange(entry.startsAt, entry.endsAt)}
+        </AppText>
+      </ListRow>
+      <ActionSheet
+        isVisible={isMenuOpen}
+        title={person.name}
+        subtitle={post}
+        onClose={() => setIsMenuOpen(false)}
+        actions={[
+          phone !== null && {
+            label: t('duty.call', { name: person.name }),
+            description: phone,
+            icon: 'call',
+            onPress: () => callPhoneNumber(phone),
+          },
+          {
+            label: t('duty.undo'),
+            description: t('duty.undoDescription'),
+            icon: 'arrow-undo',
+            isDestructive: true,
+            onPress: () => deleteCheckIn.perform(request),
+          },
+        ]}
+      />
+    </>
+  )
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { EmergencyRead } from '../../api/generated/types.gen'
+import { AppText } from '../../components/AppText'
+import { Card } from '../../components/Card'
+import { ScrollScaffold } from '../../components/layouts/DetailScaffold'
+import { QueryGate } from '../../components/layouts/QueryGate'
+import { Notice } from '../../components/Notice'
+import { useEmergency } from '../../hooks/emergencies/queries'
+import { useMarkEmergencySeen } from '../../hooks/emergencies/useMarkEmergencySeen'
+import type { ScreenProps } from '../../navigation/types'
+import { ActiveEmergencyList } from './ActiveEmergencyList'
+import { CallEmergencyNumberButton } from './CallEmergencyNumberButton'
+import { EmergencyFooter } from './EmergencyFooter'
+import { EmergencyHeader } from './EmergencyHeader'
+import { EmergencyProgress } from './EmergencyProgress'
+import { EmergencyTimeline, LatestUpdate } from './EmergencyTimeline'
+import { ProtocolButton } from './ProtocolButton'
+import { RecipientList } from './RecipientList'
+import { ResponseButtons } from './ResponseButtons'
+
+export function EmergencyScreen({ route }: ScreenProps<'Emergency'>) {
+  const { t } = useTranslation()
+  return (
+    <QueryGate title={t('emergencies.header')} query={useEmergency(route.params.emergencyId)}>
+      {(emergency) => <EmergencyView key={emergency.id} emergency={emergency} />}
+    </QueryGate>
+  )
+}
+
+function EmergencyView({ emergency }: { emergency: EmergencyRead }) {
+  const { t } = useTranslation()
+  useMarkEmergencySeen(emergency)
+  const isActive = emergency.status === 'active'
+
+  return (
+    <ScrollScaffold
+      title={t('emergencies.header')}
+      appBar={<EmergencyHeader emergency={emergency} />}
+      offlineMessage={isActive ? t('emergencies.offline') : undefined}
+      footer={<EmergencyFooter emergency={emergency} />}
+    >
+      <ActiveEmergencyList excludedId={emergency.id} />
+      {isActive ? (
+        <>
+          {emergency.isDrill && <Notice message={t('emergencies.drillNotice')} />}
+          {emergency.canRespond && <ResponseButtons emergency={emergency} />}
+          <EmergencyProgress emergency={emergency} />
+          <View className="flex-row flex-wrap gap-3">
+            <CallEmergencyNumberButton isDrill={emergency.isDrill} />
+            <ProtocolButton />
+          </View>
+          <AppText variant="secondary" className="px-1 text-center">
+            {t('emergencies.disclaimer')}
+          </AppText>
+          <LatestUpdate timeline={emergency.timeline} />
+          <RecipientList emergency={emergency} />
+          <Card className="gap-0.5">
+            <AppText variant="secondary">{t('emergencies.dispatcher')}</AppText>
+            <AppText variant="rowTitle" selectable>
+              {emergency.campusAddress || emergency.campusName}
+            </AppText>
+            {emergency.location ? <AppText selectable>{emergency.location}</AppText> : null}
+          </Card>
+          <EmergencyTimeline timeline={emergency.timeline} />
+        </>
+      ) : (
+        <>
+          <EmergencyTimeline timeline={emergency.timeline} />
+          <RecipientList emergency={emergency} />
+        </>
+      )}
+    </ScrollScaffold>
+  )
+}

@@ -1,0 +1,51 @@
+import { clsx } from 'clsx'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+
+import type { EmergencyType } from '../../api/generated/types.gen'
+import { zEmergencyType } from '../../api/generated/zod.gen'
+import { AppText } from '../../components/AppText'
+import { Icon } from '../../components/Icon'
+import { EMERGENCY_ICONS } from './presentation'
+
+interface EmergencyTypePickerProps {
+  value: EmergencyType | undefined
+  onChange: (type: EmergencyType) => void
+}
+
+export function EmergencyTypePicker({ value, onChange }: EmergencyTypePickerProps) {
+  const { t } = useTranslation()
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('emergencies.raise.type')}
+      className="flex-row flex-wrap gap-2"
+    >
+      {zEmergencyType.options.map((type) => {
+        const isSelected = type === value
+        return (
+          <Pressable
+            key={type}
+            role="radio"
+            aria-label={t(`emergencies.types.${type}`)}
+            aria-checked={isSelected}
+            onPress={() => onChange(type)}
+            className={clsx(
+              'min-h-16 min-w-[48%] grow flex-row items-center gap-2 rounded-button border px-3 py-2 active:opacity-70',
+              isSelected ? 'border-alarm bg-alarm' : 'border-card-edge bg-card',
+            )}
+          >
+            <Icon
+              name={isSelected ? 'checkmark-circle' : EMERGENCY_ICONS[type]}
+              size={24}
+              color={isSelected ? 'white' : 'danger'}
+            />
+            <AppText variant="rowTitle" color={isSelected ? 'white' : 'default'} className="shrink">
+              {t(`emergencies.types.${type}`)}
+            </AppText>
+          </Pressable>
+        )
+      })}
+    </View>
+  )
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { EmergencyRead, EmergencyRecipientRead } from '../../api/generated/types.gen'
+import { Avatar } from '../../components/Avatar'
+import { Badge } from '../../components/Badge'
+import { Button } from '../../components/Button'
+import { RowGroup } from '../../components/Card'
+import { ListRow } from '../../components/ListRow'
+import { Section } from '../../components/Section'
+import { listResponders } from '../../services/emergencies/recipients'
+import { joinDetails } from '../../utils/text'
+
+const COLLAPSED_ROW_COUNT = 4
+const STATE_TONES = {
+  responding: 'success',
+  acknowledged: 'neutral',
+  seen: 'info',
+  unseen: 'warning',
+} as const
+
+/** Responders come first, and are never collapsed. */
+export function RecipientList({ emergency }: { emergency: EmergencyRead }) {
+  const { t } = useTranslation()
+  const [isExpanded, setIsExpanded] = useState(false)
+  const { recipients, seenCount } = emergency
+  if (recipients.length === 0) {
+    return null
+  }
+  const rowCount = isExpanded
+    ? recipients.length
+    : Math.max(COLLAPSED_ROW_COUNT, listResponders(emergency).length)
+
+  return (
+    <Section title={t('emergencies.seenBy', { seenCount, totalCount: recipients.length })}>
+      <RowGroup>
+        {recipients.slice(0, rowCount).map((recipient) => (
+          <RecipientRow key={recipient.person.id} recipient={recipient} />
+        ))}
+        {rowCount < recipients.length && (
+          <Button
+            label={t('emergencies.showAll', { count: recipients.length })}
+            variant="link"
+            isCompact
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  )
+}
+
+function RecipientRow({ recipient }: { recipient: EmergencyRecipientRead }) {
+  const { t } = useTranslation()
+  const state = recipient.response ?? (recipient.seenAt ? 'seen' : 'unseen')
+  return (
+    <ListRow
+      leading={<Avatar person={recipient.person} />}
+      title={recipient.person.name}
+      subtitle={joinDetails(recipient.roleName, ...recipient.accoladeNames)}
+      trailing={
+        <Badge label={t(`emergencies.recipientStates.${state}`)} tone={STATE_TONES[state]} />
+      }
+    />
+  )
+}
