@@ -12,6 +12,7 @@ from tests.factories.schedule import create_shift
 from tests.factories.substitutions import build_substitution_request, request_substitution
 from tests.factories.team import load_rows
 from watchpost.clock import get_now
+from watchpost.models.members import Role
 from watchpost.models.schedule import AssignmentState, ShiftAssignment
 
 
@@ -104,6 +105,36 @@ async def test_list_separates_own_requests_from_available_ones(team, shift):
         "available": [request],
         "others": [],
     }
+
+
+async def test_only_leaders_see_a_request_that_they_cannot_accept(team, shift):
+    await require_accolade(team, shift, await create_accolade(team))
+    teammate = await team.add_person()
+    request = await request_substitution(team.member, shift)
+
+    assert (await team.leader.get_json("/substitution-requests"))["others"] == [request]
+    assert (await teammate.get_json("/substitution-requests"))["others"] == []
+
+
+async def test_home_lists_the_request(team, shift):
+    request = await request_substitution(team.member, shift)
+
+    home = await team.admin.get_json("/home")
+
+    assert home["substitutionRequests"]["available"] == [request]
+
+
+async def test_request_of_the_sole_campus_leader_reaches_other_leaders(team, starts_at):
+    campus = await team.add_campus()
+    campus_leader = await team.add_person("Ruth Okafor", Role.LEADER, campus)
+    shift = await create_shift(team, starts_at=starts_at, campus=campus)
+    await campus_leader.post_json(f"/shifts/{shift.id}/accept")
+
+    await request_substitution(campus_leader, shift)
+
+    assert await list_alert_titles(team, team.admin) == [
+        "Ruth Okafor needs cover, and nobody could be asked"
+    ]
 
 
 async def test_acceptance_moves_the_slot_and_tells_the_requester_and_the_leader(team, shift):

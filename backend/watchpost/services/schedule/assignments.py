@@ -25,6 +25,7 @@ from watchpost.services.eligibility import (
     load_person_profiles,
     load_required_accolades,
 )
+from watchpost.services.own_membership import lock_own_membership
 from watchpost.services.people import list_active_member_ids
 from watchpost.services.records import get_record
 from watchpost.services.schedule.notifications import (
@@ -80,15 +81,12 @@ async def assign_member(
         if not request.override:
             kinds = ", ".join(warning.kind for warning in warnings)
             raise AssignmentWarningError(f"Set override to assign despite: {kinds}.")
-        label = f"{member.name}: {describe_shift(actor.church, event, shift)}"
-        record_audit_entry(
-            session, actor, AuditAction.ASSIGNMENT_WARNING_OVERRIDDEN, member.id, label
-        )
+        audit_override(session, actor, member, event, shift)
 
     assignment = ShiftAssignment(
         shift_id=shift.id, membership_id=member.id, assigned_by_id=actor.id
     )
-    await _replace_assignment(session, previous, assignment)
+    await replace_assignment(session, previous, assignment)
     changes = ChangeBatch(actor.church, actor.id)
     changes.add_change(ChangeKind.ADDED, event, shift, [assignment], "Please accept or decline.")
     await changes.send_alerts(session)
@@ -106,7 +104,7 @@ async def unassign_member(session: Session, actor: Actor, shift_id: UUID, member
 
 async def accept_shift(session: Session, actor: Actor, shift_id: UUID) -> None:
     """Accept the actor's assignment or, without an unanswered one, take a slot."""
-    await _lock_teammate(session, actor, actor.id)
+    await lock_own_membership(session, actor)
     shift, event, assignments = await _lock_assignments(session, actor, shift_id)
     previous = assignments.get(actor.id)
     if previous and previous.state == AssignmentState.ACCEPTED:
@@ -121,7 +119,7 @@ async def accept_shift(session: Session, actor: Actor, shift_id: UUID) -> None:
         assignment = ShiftAssignment(
             shift_id=shift.id, membership_id=actor.id, state=AssignmentState.ACCEPTED
         )
-        await _replace_assignment(session, previous, assignment)
+        await replace_assignment(session, previous, assignment)
     await emit_schedule_changed(session, actor.church.id)
 
 
@@ -135,18 +133,18 @@ async def decline_shift(session: Session, actor: Actor, shift_id: UUID) -> None:
     require_not_ended(event)
     assignment.state = AssignmentState.DECLINED
 
-    recipient_ids = await _list_responsible_leader_ids(session, event, assignment)
-    recipient_ids += [
+    recipient_ids = await find_responsible_leader_ids(session, event, assignment)
+    recipient_ids.update(
         other.membership_id
         for other in assignments.values()
         if other.state != AssignmentState.DECLINED
-    ]
+    )
     content = build_schedule_alert(
         f"{actor.membership.name} can't serve",
         f"{describe_shift(actor.church, event, shift)}.",
         event.id,
     )
-    await create_alerts(session, actor.church, set(recipient_ids) - {actor.id}, content)
+    await create_alerts(session, actor.church, recipient_ids, content)
     await emit_schedule_changed(session, actor.church.id)
 
 
@@ -157,6 +155,41 @@ def find_sign_up_error(warnings: list[AssignmentWarning]) -> ApiError | None:
     if any(isinstance(item, OverlappingShiftWarning) for item in warnings):
         return ShiftOverlapError()
     return None
+
+
+async def replace_assignment(
+    session: Session, declined: ShiftAssignment | None, assignment: ShiftAssignment
+) -> None:
+    """Add `assignment` in place of the same member's `declined` row, if there is one."""
+    # Deleting the declined row also deletes its check-in and substitution request.
+    if declined:
+        await session.delete(declined)
+        await session.flush()
+    session.add(assignment)
+
+
+async def find_responsible_leader_ids(
+    session: Session, event: Event, assignment: ShiftAssignment
+) -> set[UUID]:
+    """Find the assigning leader, or else the campus's leaders, or else the church's.
+
+    The assignment's own member never counts, so a leader's drop-out reaches another leader.
+    """
+    leader_ids = set(await list_active_member_ids(session, event.church_id, leaders_only=True))
+    leader_ids.discard(assignment.membership_id)
+    if assignment.assigned_by_id in leader_ids:
+        return {assignment.assigned_by_id}
+    campus_member_ids = await list_active_member_ids(
+        session, event.church_id, campus_id=event.campus_id
+    )
+    return leader_ids.intersection(campus_member_ids) or leader_ids
+
+
+def audit_override(
+    session: Session, actor: Actor, member: Membership, event: Event, shift: Shift
+) -> None:
+    label = f"{member.name}: {describe_shift(actor.church, event, shift)}"
+    record_audit_entry(session, actor, AuditAction.ASSIGNMENT_WARNING_OVERRIDDEN, member.id, label)
 
 
 async def _lock_teammate(session: Session, actor: Actor, member_id: UUID) -> Membership:
@@ -191,26 +224,3 @@ async def _load_warnings(
         session, church, [member_id], profile.first_day, profile.last_day
     )
     return find_warnings(people[member_id], profile)
-
-
-async def _replace_assignment(
-    session: Session, declined: ShiftAssignment | None, assignment: ShiftAssignment
-) -> None:
-    # Deleting the declined row also deletes its check-in and substitution request.
-    if declined:
-        await session.delete(declined)
-        await session.flush()
-    session.add(assignment)
-
-
-async def _list_responsible_leader_ids(
-    session: Session, event: Event, assignment: ShiftAssignment
-) -> list[UUID]:
-    """Return the assigning leader or, failing that, the leaders of the campus or the church."""
-    leader_ids = await list_active_member_ids(session, event.church_id, leaders_only=True)
-    if assignment.assigned_by_id in leader_ids:
-        return [assignment.assigned_by_id]
-    campus_leader_ids = await list_active_member_ids(
-        session, event.church_id, campus_id=event.campus_id, leaders_only=True
-    )
-    return campus_leader_ids or leader_ids

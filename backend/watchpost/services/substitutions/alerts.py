@@ -7,7 +7,7 @@ from watchpost.models.schedule import AssignmentState, ShiftAssignment
 from watchpost.schemas.alerts import AlertContent
 from watchpost.services.actor import Actor
 from watchpost.services.alerts import create_alerts, create_personal_alerts
-from watchpost.services.people import list_active_member_ids
+from watchpost.services.schedule.assignments import find_responsible_leader_ids
 from watchpost.services.schedule.notifications import build_schedule_alert, describe_shift
 from watchpost.services.substitutions.reading import RequestContext
 
@@ -20,9 +20,9 @@ async def alert_candidates(
     content = _build_alert(church, context, f"Can you cover for {name}?")
     alerted_ids = await create_alerts(session, church, candidate_ids, content)
     if not alerted_ids:
-        leader_ids = await _find_leader_ids(session, church, context)
+        leader_ids = await find_responsible_leader_ids(session, context.event, context.assignment)
         content = _build_alert(church, context, f"{name} needs cover, and nobody could be asked")
-        await create_alerts(session, church, leader_ids - {context.requester.id}, content)
+        await create_alerts(session, church, leader_ids, content)
     return len(alerted_ids)
 
 
@@ -39,22 +39,13 @@ async def alert_acceptance(
         for assignment in assignments
         if assignment.state != AssignmentState.DECLINED
     }
+    leader_ids = await find_responsible_leader_ids(session, context.event, context.assignment)
     contents = dict.fromkeys(
-        (teammate_ids | await _find_leader_ids(session, church, context)) - {substitute.id},
+        (teammate_ids | leader_ids) - {substitute.id},
         _build_alert(church, context, f"{name} is covering for {context.requester.name}"),
     )
     contents[context.requester.id] = _build_alert(church, context, f"{name} is covering for you")
     await create_personal_alerts(session, church, contents)
-
-
-async def _find_leader_ids(session: Session, church: Church, context: RequestContext) -> set[UUID]:
-    """Find the assigning leader, or else the campus's leaders, or else the church's."""
-    leader_ids = set(await list_active_member_ids(session, church.id, leaders_only=True))
-    assigner_id = context.assignment.assigned_by_id
-    if assigner_id and assigner_id in leader_ids - {context.requester.id}:
-        return {assigner_id}
-    campus_ids = await list_active_member_ids(session, church.id, campus_id=context.campus.id)
-    return leader_ids.intersection(campus_ids) or leader_ids
 
 
 def _build_alert(church: Church, context: RequestContext, title: str) -> AlertContent:

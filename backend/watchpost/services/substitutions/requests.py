@@ -18,7 +18,7 @@ from watchpost.schemas.substitutions import (
 from watchpost.services.actor import Actor
 from watchpost.services.own_membership import lock_own_membership
 from watchpost.services.records import find_retried_create
-from watchpost.services.schedule.assignments import NotAssignedError
+from watchpost.services.schedule.assignments import NotAssignedError, replace_assignment
 from watchpost.services.schedule.notifications import emit_schedule_changed
 from watchpost.services.schedule.slots import (
     ShiftFullError,
@@ -165,14 +165,10 @@ async def _transfer_slot(
 ) -> None:
     # Declined, not deleted, so that auto-fill does not put the requester back on the shift.
     context.assignment.state = AssignmentState.DECLINED
-    if declined_assignment := _find_assignment(assignments, actor):
-        await session.delete(declined_assignment)
-        await session.flush()
-    session.add(
-        ShiftAssignment(
-            shift_id=context.shift.id, membership_id=actor.id, state=AssignmentState.ACCEPTED
-        )
+    assignment = ShiftAssignment(
+        shift_id=context.shift.id, membership_id=actor.id, state=AssignmentState.ACCEPTED
     )
+    await replace_assignment(session, _find_assignment(assignments, actor), assignment)
 
 
 def _find_assignment(
