@@ -13,6 +13,7 @@ from watchpost.models.accolades import Accolade
 from watchpost.models.availability import Unavailability
 from watchpost.schemas.accolades import AccoladeStatus, HeldAccoladeRead
 from watchpost.services.auto_fill.candidate_index import OpenShift, Volunteer
+from watchpost.services.auto_fill.flow import choose_people
 from watchpost.services.auto_fill.planning import plan_shifts
 from watchpost.services.eligibility import PersonProfile, ShiftProfile
 
@@ -115,7 +116,7 @@ def compute_score(shifts, volunteers, choices):
 
 
 def run_planner(shifts, volunteers):
-    plans = plan_shifts(shifts, deepcopy(volunteers), DAYS[0], DAYS[-1])
+    plans = plan_shifts(shifts, deepcopy(volunteers), DAYS[0], DAYS[-1], choose_people)
     return [set(plan.membership_ids) for plan in plans]
 
 

@@ -152,3 +152,12 @@ def test_importing_the_api_does_not_import_the_solver():
     script = "import sys, watchpost.api; print('ortools' in sys.modules)"
 
     assert subprocess.check_output([sys.executable, "-c", script], text=True).strip() == "False"
+
+
+async def test_large_problem_is_solved_in_a_subprocess(team, monkeypatch):
+    monkeypatch.setattr("watchpost.services.auto_fill.proposal.MAX_IN_PROCESS_PAIR_COUNT", 0)
+    # Makes the import fail in this process only.
+    monkeypatch.setitem(sys.modules, "ortools.graph.python", None)
+    await create_shift(team, starts_at=SUNDAY)
+
+    assert (await propose_june(team))["proposedCount"] == 2

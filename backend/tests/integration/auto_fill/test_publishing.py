@@ -1,7 +1,7 @@
 import asyncio
 from collections import Counter
 
-from tests.client import get_refusal
+from tests.client import get_refusal, record_queries
 from tests.factories.auto_fill import propose_june
 from tests.factories.availability import create_serving_preference, create_unavailability
 from tests.factories.fixed_time import fixed_start_time, get_wall_time  # noqa: F401
@@ -173,3 +173,19 @@ async def test_another_churchs_member_returns_404(team, other_team):
     response = await team.admin.post("/auto-fill/publish", json=body)
 
     assert get_refusal(response) == (404, "not_found")
+
+
+async def test_query_count_does_not_grow_with_assignments_or_alerts(team):
+    async def count_queries(day, people):
+        shifts = [await create_shift(team, starts_at=get_wall_time(6, day)) for _ in people]
+        assignments = [
+            build_assignment(shift.id, person.id)
+            for shift, person in zip(shifts, people, strict=True)
+        ]
+        with record_queries(team.runtime) as queries:
+            await publish_assignments(team, *assignments)
+        return len(queries)
+
+    people = [await team.add_person() for _ in range(5)]
+
+    assert await count_queries(6, people[:1]) == await count_queries(13, people)

@@ -1,15 +1,18 @@
 """Choosing people for open shifts. CPU-bound, and free of database access."""
 
 from collections import Counter, defaultdict
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from uuid import UUID
 
 from watchpost.schemas.auto_fill import UnfilledReason
 from watchpost.services.auto_fill.candidate_index import CandidateIndex, OpenShift, Volunteer
-from watchpost.services.auto_fill.flow import SlotGroup, Workload, choose_people
+from watchpost.services.auto_fill.flow import SlotGroup, Workload
 from watchpost.services.eligibility import PersonProfile
+
+# `flow.choose_people`, wherever the caller runs it.
+Solver = Callable[[Sequence[SlotGroup], Sequence[Workload]], list[list[int]]]
 
 
 @dataclass
@@ -24,7 +27,11 @@ class ShiftPlan:
 
 
 def plan_shifts(
-    shifts: Sequence[OpenShift], volunteers: Sequence[Volunteer], starts_on: date, ends_on: date
+    shifts: Sequence[OpenShift],
+    volunteers: Sequence[Volunteer],
+    starts_on: date,
+    ends_on: date,
+    solve: Solver,
 ) -> list[ShiftPlan]:
     """Fill as many slots as possible, then even out the load from `starts_on` to `ends_on`.
 
@@ -36,7 +43,7 @@ def plan_shifts(
     has_dropped_choice = True
     while has_dropped_choice:
         has_dropped_choice = False
-        for plan, volunteer in _solve_unfilled_slots(plans, volunteers, starts_on, ends_on):
+        for plan, volunteer in _solve_unfilled_slots(plans, volunteers, starts_on, ends_on, solve):
             if volunteer.profile.serves_on_day_of(plan.shift.profile):
                 has_dropped_choice = True
             else:
@@ -55,7 +62,11 @@ def count_shifts_in_range(person: PersonProfile, starts_on: date, ends_on: date)
 
 
 def _solve_unfilled_slots(
-    plans: Sequence[ShiftPlan], volunteers: Sequence[Volunteer], starts_on: date, ends_on: date
+    plans: Sequence[ShiftPlan],
+    volunteers: Sequence[Volunteer],
+    starts_on: date,
+    ends_on: date,
+    solve: Solver,
 ) -> list[tuple[ShiftPlan, Volunteer]]:
     """Return one choice per filled slot, those with the fewest alternatives first."""
     candidate_index = CandidateIndex(volunteers)
@@ -72,7 +83,7 @@ def _solve_unfilled_slots(
     workloads = [_build_workload(volunteer.profile, starts_on, ends_on) for volunteer in volunteers]
     return [
         (plan, volunteers[person_index])
-        for key, person_indexes in zip(keys, choose_people(groups, workloads), strict=True)
+        for key, person_indexes in zip(keys, solve(groups, workloads), strict=True)
         for plan, person_index in zip(slots_by_group_key[key], person_indexes, strict=False)
     ]
 

@@ -1,10 +1,11 @@
 """Proposing people for open slots. A proposal is not stored, and alerts nobody."""
 
-import asyncio
 from collections import Counter
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
+from anyio import from_thread, to_process, to_thread
 from sqlmodel import col, select
 
 from watchpost.clock import get_now
@@ -20,12 +21,16 @@ from watchpost.schemas.auto_fill import (
     ProposedShiftRead,
 )
 from watchpost.services.actor import Actor
+from watchpost.services.auto_fill.flow import SlotGroup, Workload, choose_people
 from watchpost.services.auto_fill.loading import load_open_shifts, load_volunteers
 from watchpost.services.auto_fill.planning import count_shifts_in_range, plan_shifts
 from watchpost.services.campuses import get_open_campus, load_campuses
 from watchpost.services.eligibility import get_day_start
 from watchpost.services.people import list_teammates
 from watchpost.services.schedule.slots import load_shifts, select_open_count
+
+# Up to this many pairs of a person and a slot group, solving is faster than starting a process.
+MAX_IN_PROCESS_PAIR_COUNT = 7500
 
 
 class AutoFillLimitError(ApiError):
@@ -61,8 +66,8 @@ async def propose_assignments(
     teammates = {teammate.id: teammate for teammate in await list_teammates(session, actor)}
     days = [request.starts_on, request.ends_on, *(shift.profile.last_day for shift in shifts)]
     volunteers = await load_volunteers(session, church, teammates, days)
-    plans = await asyncio.to_thread(
-        plan_shifts, shifts, volunteers, request.starts_on, request.ends_on
+    plans = await to_thread.run_sync(
+        plan_shifts, shifts, volunteers, request.starts_on, request.ends_on, _run_solver
     )
 
     proposed_counts = Counter(person_id for plan in plans for person_id in plan.membership_ids)
@@ -96,6 +101,13 @@ async def propose_assignments(
             if not campuses.keys().isdisjoint(volunteer.campus_ids)
         ],
     )
+
+
+def _run_solver(groups: Sequence[SlotGroup], workloads: Sequence[Workload]) -> list[list[int]]:
+    """Solve a large problem in a subprocess: OR-Tools holds the GIL, even in a thread."""
+    if sum(len(group.person_indexes) for group in groups) <= MAX_IN_PROCESS_PAIR_COUNT:
+        return choose_people(groups, workloads)
+    return from_thread.run(lambda: to_process.run_sync(choose_people, groups, workloads))
 
 
 async def _load_requested_campuses(

@@ -1,15 +1,17 @@
 """Storing a proposal, as the leader adjusted it, against the schedule as it now is."""
 
+import asyncio
 from collections import Counter
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, insert, select
 
 from watchpost.clock import get_now
 from watchpost.database import Session
 from watchpost.errors import NotFoundError
-from watchpost.models.audit import AuditAction
 from watchpost.models.churches import Church
 from watchpost.models.members import Membership, MembershipStatus
 from watchpost.models.schedule import Shift, ShiftAssignment
@@ -22,15 +24,24 @@ from watchpost.schemas.auto_fill import (
 )
 from watchpost.schemas.eligibility import AssignmentWarning
 from watchpost.services.actor import Actor
-from watchpost.services.audit import record_audit_entry
 from watchpost.services.auto_fill.candidate_index import OpenShift, Volunteer
 from watchpost.services.auto_fill.loading import load_open_shifts, load_volunteers
 from watchpost.services.eligibility import find_warnings
 from watchpost.services.people import build_person
-from watchpost.services.schedule.notifications import ChangeBatch, ChangeKind, describe_shift
+from watchpost.services.schedule.assignments import audit_override
+from watchpost.services.schedule.notifications import ChangeBatch, ChangeKind
 from watchpost.services.schedule.slots import ScheduledShift, lock_schedule, lock_shifts
 
 OVERRIDABLE_REASONS = (SkipReason.WARNINGS, SkipReason.OTHER_CAMPUS, SkipReason.ALREADY_SERVING)
+# The driver sends a batch without yielding to the event loop.
+INSERT_BATCH_SIZE = 250
+
+
+@dataclass(frozen=True)
+class CheckedAssignment:
+    shift_id: UUID
+    member: Membership
+    has_warnings: bool
 
 
 async def publish_assignments(
@@ -46,11 +57,34 @@ async def publish_assignments(
     shifts = {shift.profile.shift_id: shift for shift in open_shifts}
     volunteers = await _load_volunteers_by_id(session, church, members, open_shifts)
 
+    checked, skipped = await asyncio.to_thread(
+        _check_assignments, request.assignments, members, volunteers, shifts
+    )
     changes = ChangeBatch(church, actor.id)
+    rows = await asyncio.to_thread(_build_rows, actor, checked, scheduled_shifts, changes)
+    for start in range(0, len(rows), INSERT_BATCH_SIZE):
+        await session.exec(insert(ShiftAssignment), params=rows[start : start + INSERT_BATCH_SIZE])
+    for item in checked:
+        if item.has_warnings:
+            shift, event = scheduled_shifts[item.shift_id]
+            audit_override(session, actor, item.member, event, shift)
+    await changes.send_alerts(session)
+    return AutoFillResultRead(
+        assigned_count=len(request.assignments) - len(skipped), skipped=skipped
+    )
+
+
+def _check_assignments(
+    items: Sequence[ProposedAssignment],
+    members: Mapping[UUID, Membership],
+    volunteers: Mapping[UUID, Volunteer],
+    shifts: Mapping[UUID, OpenShift],
+) -> tuple[list[CheckedAssignment], list[SkippedAssignmentRead]]:
+    """Split `items` into those to store and those to skip. One that exists is in neither list."""
     added_counts: Counter[UUID] = Counter()
-    skipped = []
+    checked, skipped = [], []
     # Overrides go first, so that a choice which conflicts with one is checked against it.
-    for item in sorted(request.assignments, key=lambda item: not item.override):
+    for item in sorted(items, key=lambda item: not item.override):
         member, volunteer = members[item.member_id], volunteers[item.member_id]
         if item.shift_id in volunteer.profile.shifts:
             continue
@@ -65,17 +99,10 @@ async def publish_assignments(
         if reason:
             skipped.append(_build_skipped(item, member, reason, warnings))
             continue
-        scheduled_shift = scheduled_shifts[item.shift_id]
-        _add_assignment(
-            session, actor, changes, member, scheduled_shift, has_warnings=bool(warnings)
-        )
+        checked.append(CheckedAssignment(item.shift_id, member, has_warnings=bool(warnings)))
         volunteer.profile.record_assignment(shift.profile)
         added_counts[item.shift_id] += 1
-
-    await changes.send_alerts(session)
-    return AutoFillResultRead(
-        assigned_count=len(request.assignments) - len(skipped), skipped=skipped
-    )
+    return checked, skipped
 
 
 async def _lock_members(
@@ -143,23 +170,21 @@ def _build_skipped(
     )
 
 
-def _add_assignment(
-    session: Session,
+def _build_rows(
     actor: Actor,
+    items: Sequence[CheckedAssignment],
+    scheduled_shifts: Mapping[UUID, ScheduledShift],
     changes: ChangeBatch,
-    member: Membership,
-    scheduled_shift: ScheduledShift,
-    *,
-    has_warnings: bool,
-) -> None:
-    shift, event = scheduled_shift
-    assignment = ShiftAssignment(
-        shift_id=shift.id, membership_id=member.id, assigned_by_id=actor.id
-    )
-    session.add(assignment)
-    changes.add_change(ChangeKind.ADDED, event, shift, [assignment], "Please accept or decline.")
-    if has_warnings:
-        label = f"{member.name}: {describe_shift(actor.church, event, shift)}"
-        record_audit_entry(
-            session, actor, AuditAction.ASSIGNMENT_WARNING_OVERRIDDEN, member.id, label
+) -> list[dict[str, Any]]:
+    """Build the column values of each new `ShiftAssignment`, and add it to `changes`."""
+    rows = []
+    for item in items:
+        shift, event = scheduled_shifts[item.shift_id]
+        assignment = ShiftAssignment(
+            shift_id=shift.id, membership_id=item.member.id, assigned_by_id=actor.id
         )
+        changes.add_change(
+            ChangeKind.ADDED, event, shift, [assignment], "Please accept or decline."
+        )
+        rows.append(assignment.model_dump())
+    return rows
