@@ -41,6 +41,7 @@ def create_tables() -> None:
                 "EVENT",
                 "INCIDENT",
                 "MEMBER",
+                "RESOURCE",
                 "TASK",
                 "OPERATIONS_SUMMARY",
                 "OWN_ACCOLADES",

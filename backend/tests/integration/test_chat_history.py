@@ -42,6 +42,15 @@ async def test_new_message_does_not_shift_the_next_page(team, channel_id):
     assert [item["body"] for item in first_page["items"] + second_page["items"]] == ["3", "2", "1"]
 
 
+async def test_history_starts_before_the_given_sequence(team, channel_id):
+    for body in ("1", "2", "3"):
+        await store_message(team, team.leader, channel_id, body)
+
+    page = await team.member.get_json(f"/channels/{channel_id}/messages", before_sequence=3)
+
+    assert [item["body"] for item in page["items"]] == ["2", "1"]
+
+
 async def test_history_page_takes_four_queries(team, channel_id):
     for sender in (team.admin, team.leader, team.member):
         await store_photo_message(team, sender, channel_id)

@@ -11,6 +11,11 @@ async def get_training(client, resource):
     return (await client.get_json(f"/resources/{resource['id']}"))["training"]
 
 
+async def list_alert_subjects(client):
+    alerts = (await client.get_json("/alerts"))["items"]
+    return [(alert["subject"], alert["subjectId"]) for alert in alerts]
+
+
 async def create_acknowledged_resource(team):
     resource = await create_resource(team.leader)
     await acknowledge_resource(team.member, resource)
@@ -46,6 +51,32 @@ async def test_edit_with_retraining_makes_training_outdated(team):
     await revise_resource(team.leader, resource, build_sop("New exits"), requires_retraining=True)
 
     assert (await get_training(team.member, resource))["state"] == "outdated"
+
+
+async def test_edit_with_retraining_alerts_everyone_but_the_editor(team):
+    resource = await create_resource(team.leader)
+
+    await revise_resource(team.leader, resource, build_sop("New exits"), requires_retraining=True)
+
+    assert await list_alert_subjects(team.member) == [("resource", resource["id"])]
+    assert await list_alert_subjects(team.leader) == []
+
+
+async def test_edit_without_retraining_alerts_nobody(team):
+    resource = await create_resource(team.leader)
+
+    await revise_resource(team.leader, resource, build_sop("Typo fixed"))
+
+    assert await list_alert_subjects(team.member) == []
+
+
+async def test_deleting_a_resource_withdraws_its_retraining_alert(team):
+    resource = await create_resource(team.leader)
+    await revise_resource(team.leader, resource, build_sop("New exits"), requires_retraining=True)
+
+    await team.leader.delete(f"/resources/{resource['id']}")
+
+    assert await list_alert_subjects(team.member) == []
 
 
 async def test_acknowledging_the_new_version_restores_training(team):

@@ -18,6 +18,7 @@ class AlertSubject(StrEnum):
     EVENT = "event"
     INCIDENT = "incident"
     MEMBER = "member"
+    RESOURCE = "resource"
     TASK = "task"
     # These have no `subject_id`.
     OPERATIONS_SUMMARY = "operations_summary"

@@ -14,6 +14,7 @@ from watchpost.schemas.chat import (
     ChannelMuteUpdate,
     ChannelRead,
     ChannelUpdate,
+    Counter,
     DirectChannelCreate,
     MessageHistoryRead,
     MessageRead,
@@ -102,9 +103,14 @@ async def remove_channel_member(
 
 @router.get("/channels/{channel_id}/messages")
 async def list_messages(
-    session: Transaction, actor: MemberActor, channel_id: UUID, page: PageQuery
+    session: Transaction,
+    actor: MemberActor,
+    channel_id: UUID,
+    page: PageQuery,
+    before_sequence: Counter | None = None,
 ) -> MessageHistoryRead:
-    return await history.list_messages(session, actor, channel_id, page)
+    """`before_sequence` continues a history whose cursor the client no longer has."""
+    return await history.list_messages(session, actor, channel_id, before_sequence, page)
 
 
 @router.delete("/messages/{message_id}")

@@ -30,11 +30,13 @@ NEWEST_FIRST = Ordering([col(Message.sequence)], TypeAdapter(tuple[Counter]), is
 
 
 async def list_messages(
-    session: Session, actor: Actor, channel_id: UUID, page: PageRequest
+    session: Session, actor: Actor, channel_id: UUID, before_sequence: int | None, page: PageRequest
 ) -> MessageHistoryRead:
     # The revision is read first, so catch-up from it covers any change made during this request.
     channel = await get_channel(session, actor, channel_id)
     statement = select(Message).where(Message.channel_id == channel.id)
+    if before_sequence is not None:
+        statement = statement.where(Message.sequence < before_sequence)
     messages, next_cursor = await fetch_page(session, statement, NEWEST_FIRST, page)
     return MessageHistoryRead(
         items=await _build_messages(session, actor, messages),

@@ -24,9 +24,11 @@ from watchpost.schemas.resources import (
     ResourceUpdate,
 )
 from watchpost.services.actor import Actor
+from watchpost.services.alerts import delete_alerts
 from watchpost.services.media import attach_media, detach_media
 from watchpost.services.records import acquire_lock, find_retried_create, get_record
 from watchpost.services.resources.queries import build_resource_read
+from watchpost.services.resources.training import create_retraining_alerts
 from watchpost.services.search import build_search_vector
 
 # Bounds the responses that cover the whole library.
@@ -89,6 +91,7 @@ async def delete_resource(session: Session, actor: Actor, resource_id: UUID) -> 
     resource = await get_record(session, actor, Resource, resource_id, lock=True)
     if resource.media_id:
         await detach_media(session, [resource.media_id])
+    await delete_alerts(session, resource.id)
     await session.delete(resource)
     await emit_data_changed(session, actor.church.id, Topic.RESOURCES)
 
@@ -140,6 +143,7 @@ async def _apply_revision(
     resource.updated_at, resource.updated_by_id = get_now(), actor.id
     if revision.requires_retraining:
         resource.required_version = resource.version
+        await create_retraining_alerts(session, actor, resource)
 
 
 async def _replace_content(

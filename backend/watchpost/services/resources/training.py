@@ -9,10 +9,12 @@ from sqlmodel import col, delete, select
 
 from watchpost.database import Session
 from watchpost.errors import ApiError, InvalidInputError
-from watchpost.models.churches import Church
+from watchpost.models.alerts import AlertSubject
+from watchpost.models.churches import AlertKind, Church
 from watchpost.models.members import LEADER_ROLES, Membership, MembershipStatus
 from watchpost.models.resources import Resource, ResourceAcknowledgement
 from watchpost.realtime.emit import emit_to_members
+from watchpost.schemas.alerts import AlertContent
 from watchpost.schemas.base import Topic
 from watchpost.schemas.realtime import DataChanged
 from watchpost.schemas.resources import (
@@ -23,6 +25,7 @@ from watchpost.schemas.resources import (
     TrainingState,
 )
 from watchpost.services.actor import Actor
+from watchpost.services.alerts import create_alerts, delete_alerts
 from watchpost.services.people import build_person
 from watchpost.services.records import get_record
 
@@ -65,6 +68,24 @@ async def withdraw_acknowledgement(
         )
     )
     return await _publish_training(session, actor, resource)
+
+
+async def create_retraining_alerts(session: Session, actor: Actor, resource: Resource) -> None:
+    """Alert everyone but the editor, in place of any earlier alert about the resource."""
+    await delete_alerts(session, resource.id)
+    recipient_ids = await session.exec(
+        select(Membership.id).where(
+            Membership.church_id == actor.church.id, Membership.id != actor.id
+        )
+    )
+    content = AlertContent(
+        kind=AlertKind.ANNOUNCEMENT,
+        title=f"Please review: {resource.title}",
+        body=f"{actor.membership.name} changed it. Go through it again and mark it as trained.",
+        subject=AlertSubject.RESOURCE,
+        subject_id=resource.id,
+    )
+    await create_alerts(session, actor.church, recipient_ids.all(), content)
 
 
 async def read_team_training(
