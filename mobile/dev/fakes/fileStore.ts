@@ -3,7 +3,7 @@ import type { RemoteSource } from '../../src/api/httpClient'
 import type { FileStore } from '../../src/device/fileStore'
 import type { FakeState } from '.'
 
-async function fetchBlob({ uri, headers }: RemoteSource): Promise<Blob> {
+export async function fetchBlob({ uri, headers }: RemoteSource): Promise<Blob> {
   const response = await fetch(uri, { headers }).catch(() => null)
   if (!response?.ok) {
     throw new CodedError('unreachable')

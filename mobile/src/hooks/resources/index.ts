@@ -1,2 +1,4 @@
 export { usePdf, usePinnedProtocols, useResource, useResources } from './library'
 export * from './mutations'
+export { useTeamTraining } from './training'
+export { useResourceUpload } from './useResourceUpload'
