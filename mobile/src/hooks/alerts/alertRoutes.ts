@@ -21,6 +21,8 @@ export function getAlertRoute({ subject, subjectId }: AlertReference): AlertRout
       return { name: 'Incident', params: { incidentId: id } }
     case 'member':
       return { name: 'Member', params: { memberId: id } }
+    case 'resource':
+      return { name: 'Resource', params: { resourceId: id } }
     case 'task':
       return { name: 'Task', params: { taskId: id } }
     case 'operations_summary':
