@@ -20,6 +20,7 @@ from watchpost.realtime.emit import emit_session_changed
 from watchpost.services.actor import Actor, Caller
 from watchpost.services.audit import record_audit_entry
 from watchpost.services.churches import lock_caller
+from watchpost.services.incidents.drafts import lock_incidents_of_author
 from watchpost.services.media import UNATTACHED_LIFETIME, delete_unattached_media
 from watchpost.services.members import (
     emit_member_changed,
@@ -28,7 +29,6 @@ from watchpost.services.members import (
     require_other_admin,
 )
 from watchpost.services.offboarding import cancel_invite, end_membership
-from watchpost.services.records import acquire_lock
 
 
 async def leave_church(session: Session, actor: Actor) -> None:
@@ -69,7 +69,7 @@ async def _end_own_membership(session: Session, actor: Actor, action: AuditActio
         if membership.status == MembershipStatus.ACTIVE and actor.is_admin:
             await _prepare_admin_departure(session, actor)
         await end_membership(session, actor, membership, action)
-    await _erase_personal_data(session, membership)
+    await _erase_personal_data(session, Actor(membership, actor.church))
 
 
 async def _prepare_admin_departure(session: Session, actor: Actor) -> None:
@@ -93,9 +93,9 @@ async def _prepare_admin_departure(session: Session, actor: Actor) -> None:
         await cancel_invite(session, actor, invited_membership.id)
 
 
-async def _erase_personal_data(session: Session, membership: Membership) -> None:
-    # The lock that saving and submitting a draft take.
-    await acquire_lock(session, f"incidents:{membership.id}")
+async def _erase_personal_data(session: Session, actor: Actor) -> None:
+    membership = actor.membership
+    await lock_incidents_of_author(session, actor)
     await session.exec(
         delete(Incident).where(
             col(Incident.created_by_id) == membership.id, col(Incident.state) == IncidentState.DRAFT
