@@ -2,7 +2,6 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 import { useEffect } from 'react'
 
 import {
-  createAnnouncementMutation,
   deleteAnnouncementMutation,
   listAnnouncementsInfiniteOptions,
   markAnnouncementReadMutation,
@@ -10,7 +9,12 @@ import {
   readHomeOptions,
   updateAnnouncementMutation,
 } from '../api/generated/@tanstack/react-query.gen'
-import type { AnnouncementDetailRead, AnnouncementRead } from '../api/generated/types.gen'
+import { createAnnouncement, updateAnnouncement } from '../api/generated/sdk.gen'
+import type {
+  AnnouncementCreate,
+  AnnouncementDetailRead,
+  AnnouncementRead,
+} from '../api/generated/types.gen'
 import { invalidateTopics } from '../services/queryClient'
 import { PERSISTED } from '../services/queryPersistence'
 import { useIsOnline } from '../stores/connectivityStore'
@@ -64,8 +68,20 @@ export function useAnnouncementReceipt(announcement: AnnouncementRead | undefine
   }, [unreadId, isOnline, markRead])
 }
 
+async function postAnnouncement({ id, ...content }: AnnouncementCreate): Promise<void> {
+  const { data: saved } = await createAnnouncement({ body: { id, ...content } })
+  // A retry after a lost reply returns the first attempt, which the user may have changed since.
+  if (
+    saved.title !== content.title ||
+    saved.body !== content.body ||
+    saved.campusId !== content.campusId
+  ) {
+    await updateAnnouncement({ path: { announcement_id: id }, body: content })
+  }
+}
+
 export function useCreateAnnouncement() {
-  return useApiMutation(createAnnouncementMutation(), ['announcements'])
+  return useApiMutation({ mutationFn: postAnnouncement }, ['announcements'])
 }
 
 export function useUpdateAnnouncement() {

@@ -1,5 +1,11 @@
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native'
+import {
+  CommonActions,
+  NavigationContainerRefContext,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { use } from 'react'
 
 import { markAlertReadMutation } from '../../api/generated/@tanstack/react-query.gen'
 import type { AlertReference } from '../../device/notifications'
@@ -9,6 +15,7 @@ import { getAlertRoute } from './alertRoutes'
 /** Returns a function that opens an alert's subject and marks the alert read. */
 export function useOpenAlert(): (alert: AlertReference) => void {
   const navigation = useNavigation()
+  const container = use(NavigationContainerRefContext)
   const queryClient = useQueryClient()
   // A failure only leaves the alert unread, so it shows no error.
   const { mutate: markAlertRead } = useMutation({
@@ -18,7 +25,7 @@ export function useOpenAlert(): (alert: AlertReference) => void {
 
   return (alert) => {
     const { name, params } = getAlertRoute(alert)
-    const openRoute = navigation.getState()?.routes.at(-1)
+    const openRoute = container?.getCurrentRoute()
     const isAlreadyOpen =
       openRoute?.name === name && JSON.stringify(openRoute.params) === JSON.stringify(params)
     if (name === 'MainTabs') {

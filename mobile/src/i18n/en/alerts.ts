@@ -19,7 +19,7 @@ export const alerts = {
     chat: 'Chat',
   },
   kindHints: {
-    emergency: 'When a teammate uses Get help',
+    emergency: 'When a teammate needs you',
     incident: 'New reports and follow-ups',
     schedule: 'Shifts, changes and reminders',
     announcement: 'Posts from leaders',

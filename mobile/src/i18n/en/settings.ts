@@ -63,7 +63,7 @@ export const settings = {
   },
   organization: {
     title: 'Organization',
-    hint: 'Church, campuses, privacy and alerts',
+    hint: 'Campuses, privacy and alerts',
     details: 'Church details',
     name: 'Church name',
     emergencyNumber: 'Emergency number',

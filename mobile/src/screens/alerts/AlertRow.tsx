@@ -10,18 +10,19 @@ import { AlertKindTile } from './AlertKindTile'
 interface AlertRowProps {
   alert: AlertRead
   timeText: string
-  bodyLineCount?: number
   onPress: () => void
 }
 
-export function AlertRow({ alert, timeText, bodyLineCount, onPress }: AlertRowProps) {
+export function AlertRow({ alert, timeText, onPress }: AlertRowProps) {
   const { t } = useTranslation()
   return (
     <ListRow
       leading={<AlertKindTile kind={alert.kind} />}
       title={alert.title}
+      titleColor={alert.isRead ? 'secondary' : 'default'}
       subtitle={alert.body}
-      subtitleLineCount={bodyLineCount}
+      // An announcement's alert is only an excerpt. Any other body is the whole message.
+      subtitleLineCount={alert.kind === 'announcement' ? 2 : undefined}
       onPress={onPress}
     >
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">

@@ -34,7 +34,6 @@ export function LatestAlertsSection({ home }: { home: HomeRead }) {
             key={alert.id}
             alert={alert}
             timeText={formatDateTime(alert.createdAt)}
-            bodyLineCount={2}
             onPress={() => openAlert(alert)}
           />
         ))}

@@ -51,7 +51,7 @@ function AnnouncementForm({ announcement }: { announcement?: AnnouncementRead })
     if (announcement) {
       await updateAnnouncement.submit({ path: { announcement_id: announcement.id }, body })
     } else {
-      await createAnnouncement.submit({ body: { ...body, id: newId } })
+      await createAnnouncement.submit({ ...body, id: newId })
     }
     navigation.goBack()
     showSuccessToast(t(`announcements.form.${announcement ? 'saved' : 'posted'}`))

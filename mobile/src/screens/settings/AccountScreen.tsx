@@ -7,6 +7,8 @@ import { Section } from '../../components/Section'
 import { useMembership } from '../../hooks/useMembership'
 import type { ScreenProps } from '../../navigation/types'
 import { useSessionStore } from '../../stores/sessionStore'
+import { OwnAccoladesSection } from '../accolades/OwnAccoladesSection'
+import { DepartureSection } from '../offboarding/DepartureSection'
 import { ProfileCard } from './ProfileCard'
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
@@ -33,6 +35,8 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
           <Fact label={t('settings.profile.email')} value={email} />
         </Card>
       </Section>
+      <OwnAccoladesSection />
+      <DepartureSection />
     </ScrollScaffold>
   )
 }

@@ -1,0 +1,45 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { AnnouncementFormScreen } from '../../src/screens/announcements/AnnouncementFormScreen'
+import { buildAccount } from '../support/accounts'
+import { fakeServer, matchPath } from '../support/fakeServer'
+import { renderScreen } from '../support/renderScreen'
+import { launchServices, signIn } from '../support/services'
+
+const CONTENT = { title: 'Radios', body: 'Use channel 2.', campusId: null }
+
+async function postWithLostReply(): Promise<void> {
+  fakeServer.onGet(matchPath('/campuses')).reply(200, [])
+  fakeServer.onPost(matchPath('/announcements')).networkErrorOnce()
+  fakeServer.onPost(matchPath('/announcements')).replyOnce(201, CONTENT)
+  renderScreen(await signIn(await launchServices(), buildAccount('leader')), AnnouncementFormScreen)
+  fireEvent.changeText(screen.getByLabelText('Title'), CONTENT.title)
+  fireEvent.changeText(screen.getByLabelText('Message'), CONTENT.body)
+  fireEvent.press(screen.getByRole('button', { name: 'Post' }))
+  await screen.findByText(/Can’t connect/)
+}
+
+async function postAgain(): Promise<void> {
+  fireEvent.press(screen.getByRole('button', { name: 'Post' }))
+  await screen.findByText('Announcement posted')
+}
+
+test('a retry after a lost reply repeats the same request', async () => {
+  await postWithLostReply()
+
+  await postAgain()
+
+  const [firstRequest, secondRequest] = fakeServer.history.post
+  expect(secondRequest.data).toBe(firstRequest.data)
+  expect(fakeServer.history.put).toEqual([])
+})
+
+test('text that changed after a lost reply is saved as an edit', async () => {
+  fakeServer.onPut(/announcements/).reply(200, {})
+  await postWithLostReply()
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Use channel 4.')
+  await postAgain()
+
+  expect(JSON.parse(fakeServer.history.put[0].data).body).toBe('Use channel 4.')
+})
