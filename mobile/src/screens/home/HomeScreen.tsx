@@ -11,7 +11,9 @@ import { NotificationPrompt } from '../alerts/NotificationPrompt'
 import { AnnouncementsSection } from '../announcements/AnnouncementsSection'
 import { UnreadChatSection } from '../chat/UnreadChatSection'
 import { CurrentDutySection } from '../duty/CurrentDutySection'
+import { ActiveEmergencyList } from '../emergencies/ActiveEmergencyList'
 import { GetHelpButton } from '../emergencies/GetHelpButton'
+import { UnsentReportsSection } from '../incidents/UnsentReportsSection'
 import { NextShiftsSection } from '../schedule/NextShiftsSection'
 import { MyTasksSection } from '../tasks/MyTasksSection'
 import { GreetingBar } from './GreetingBar'
@@ -29,10 +31,10 @@ export function HomeScreen() {
       appBar={<GreetingBar unreadAlertCount={loadedHome?.unreadAlertCount ?? 0} />}
       query={query}
       skeletonShape="rows"
-      // In the header, Get help and New report are there even when Home has not loaded.
+      // The header holds what must be within reach even when Home has not loaded.
       header={
         <>
-          {loadedHome && <CurrentDutySection home={loadedHome} />}
+          {loadedHome ? <CurrentDutySection home={loadedHome} /> : <ActiveEmergencyList />}
           <View className="flex-row flex-wrap gap-3">
             <GetHelpButton />
             <Button
@@ -43,6 +45,7 @@ export function HomeScreen() {
               onPress={() => navigate('IncidentForm')}
             />
           </View>
+          <UnsentReportsSection />
         </>
       }
     >

@@ -8,7 +8,6 @@ import { useMembership } from '../../hooks/useMembership'
 import type { ScreenProps } from '../../navigation/types'
 import { useSessionStore } from '../../stores/sessionStore'
 import { OwnAccoladesSection } from '../accolades/OwnAccoladesSection'
-import { DepartureSection } from '../offboarding/DepartureSection'
 import { ProfileCard } from './ProfileCard'
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
@@ -36,7 +35,6 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
         </Card>
       </Section>
       <OwnAccoladesSection />
-      <DepartureSection />
     </ScrollScaffold>
   )
 }

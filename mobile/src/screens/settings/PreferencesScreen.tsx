@@ -13,6 +13,7 @@ import { useSignOut } from '../../hooks/session'
 import { useMembership } from '../../hooks/useMembership'
 import type { ScreenProps } from '../../navigation/types'
 import { type Appearance, setAppearance, useAppearanceStore } from '../../stores/appearanceStore'
+import { DepartureSection } from '../offboarding/DepartureSection'
 import { AlertPreferencesSection } from './AlertPreferencesSection'
 import { NotificationStatusSection } from './NotificationStatusSection'
 
@@ -69,6 +70,7 @@ export function PreferencesScreen({ navigation: { navigate } }: ScreenProps<'Pre
           onPress={signOut}
         />
       </Section>
+      <DepartureSection />
       <AppText variant="caption" color="default" className="text-center">
         {t('settings.version', { version: Constants.expoConfig?.version })}
       </AppText>
