@@ -47,10 +47,14 @@ async def wait_for_port(port: int) -> None:
 
 @asynccontextmanager
 async def run_process(
-    *command: str, environment: Mapping[str, str] | None = None
+    *command: str, environment: Mapping[str, str] | None = None, is_silent: bool = False
 ) -> AsyncIterator[asyncio.subprocess.Process]:
     process = await asyncio.create_subprocess_exec(
-        *command, cwd=BACKEND_DIRECTORY, env=environment, stdout=asyncio.subprocess.DEVNULL
+        *command,
+        cwd=BACKEND_DIRECTORY,
+        env=environment,
+        stdout=asyncio.subprocess.DEVNULL,
+        stderr=asyncio.subprocess.DEVNULL if is_silent else None,
     )
     try:
         yield process
@@ -62,10 +66,24 @@ async def run_process(
 
 @asynccontextmanager
 async def run_api_process(
-    environment: Mapping[str, str], port: int, entry: str = "dev.main:app"
+    environment: Mapping[str, str],
+    port: int,
+    entry: str = "dev.main:app",
+    *,
+    is_silent: bool = False,
 ) -> AsyncIterator[asyncio.subprocess.Process]:
     command = [sys.executable, "-m", "uvicorn", entry, "--port", str(port)]
     options = ["--ws-per-message-deflate", "false"]
-    async with run_process(*command, *options, environment=environment) as process:
+    async with run_process(
+        *command, *options, environment=environment, is_silent=is_silent
+    ) as process:
+        await wait_for_port(port)
+        yield process
+
+
+@asynccontextmanager
+async def run_redis(port: int, directory: Path) -> AsyncIterator[asyncio.subprocess.Process]:
+    options = ["--bind", "127.0.0.1", "--port", str(port), "--save", "", "--dir", str(directory)]
+    async with run_process("redis-server", *options) as process:
         await wait_for_port(port)
         yield process

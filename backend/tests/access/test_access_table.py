@@ -1,26 +1,13 @@
 """Takes every operation of the OpenAPI document through every kind of caller."""
 
-import importlib
-import pkgutil
-import re
-
 import pytest
 
-from tests.access import rows
+from tests.access.operations import OPERATIONS, build_path
 from tests.access.table import ROWS, Level, Row
 from tests.client import ApiClient
 from tests.factories.team import Person, Team, create_team
 from watchpost.models.members import Role
-from watchpost.openapi import build_openapi_document
 
-for module in pkgutil.iter_modules(rows.__path__):
-    importlib.import_module(f"{rows.__name__}.{module.name}")
-
-OPERATIONS = {
-    operation["operationId"]: (method, path)
-    for path, operations in build_openapi_document()["paths"].items()
-    for method, operation in operations.items()
-}
 PERSONA_LEVELS = {
     "anonymous": Level.PUBLIC,
     "deactivated": Level.SIGNED_IN,
@@ -69,7 +56,7 @@ async def test_operation_answers_persona_as_the_table_says(team, operation_id, p
     owner = await create_owner(team, persona)
     call = await row.arrange(team, owner)
     caller = await create_caller(team, owner, persona)
-    path = re.sub(r"\{\w+\}", "{}", path_template).format(*call.path)
+    path = build_path(path_template, call)
 
     response = await caller.request(
         method, path, json=call.json, params=call.params, files=call.files

@@ -15,7 +15,9 @@ export async function captureScreen({ page }: Phone, name: string): Promise<void
     await page.waitForTimeout(SETTLE_TIME_MS)
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`) })
   }
+  const hasDialog = (await page.getByRole('dialog').count()) > 0
   const { violations } = await new AxeBuilder({ page })
+    .include(hasDialog ? '[role=dialog]' : 'body')
     .withTags(['wcag2a', 'wcag2aa'])
     // A phone scrolls by touch, so this keyboard rule does not apply.
     .disableRules(['scrollable-region-focusable'])

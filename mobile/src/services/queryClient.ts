@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query'
+import { type Query, QueryClient } from '@tanstack/react-query'
 
 import { getErrorCode, isTransientError } from '../api/errors'
 import type { Topic } from '../api/generated/types.gen'
@@ -25,12 +25,23 @@ export function createQueryClient(): QueryClient {
   })
 }
 
+/** Refetches the open queries that match, and marks the others as stale. */
+export async function invalidateMatching(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean,
+): Promise<void> {
+  // A query's first fetch may have been answered before the change, and only cancelling restarts it.
+  await queryClient.cancelQueries({
+    type: 'active',
+    predicate: (query) => query.state.data === undefined && predicate(query),
+  })
+  await queryClient.invalidateQueries({ predicate })
+}
+
 /** Refetches the queries whose operation has one of `topics` among its OpenAPI tags. */
 export function invalidateTopics(queryClient: QueryClient, topics: Topic[]): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => {
-      const { tags } = queryKey[0] as { tags?: string[] }
-      return topics.some((topic) => tags?.includes(topic))
-    },
+  return invalidateMatching(queryClient, ({ queryKey }) => {
+    const { tags } = queryKey[0] as { tags?: string[] }
+    return topics.some((topic) => tags?.includes(topic))
   })
 }

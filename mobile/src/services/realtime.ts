@@ -3,25 +3,22 @@ import { AppState } from 'react-native'
 import type { DataChanged } from '../api/generated/types.gen'
 import type { AppServices } from './appServices'
 import { probeServer, subscribeToReconnect } from './connectivity'
-import { invalidateTopics } from './queryClient'
+import { invalidateMatching, invalidateTopics } from './queryClient'
 
 const REFUSED_RETRY_DELAY_MS = 5000
 
 /** Keeps the socket connected and the queries current. Returns a function that disconnects. */
 export function connectRealtime({ outbox, queryClient, session, socket }: AppServices): () => void {
   let retryTimer: ReturnType<typeof setTimeout> | undefined
-  let hasMissedEvents = false
 
   function handleConnect(): void {
     outbox.retryPending()
-    if (hasMissedEvents) {
-      void session.refreshAccount()
-      void queryClient.invalidateQueries()
-    }
+    // Whatever changed while the socket was not connected raised no event here.
+    void session.refreshAccount()
+    void invalidateMatching(queryClient, () => true)
   }
 
   function handleConnectionLoss(): void {
-    hasMissedEvents = true
     probeServer()
     // socket.io-client reconnects by itself, except after the server refused or closed it.
     if (!socket.active) {

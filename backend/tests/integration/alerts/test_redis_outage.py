@@ -11,7 +11,7 @@ from dev.processes import (
     build_environment,
     find_free_port,
     run_process,
-    wait_for_port,
+    run_redis,
     wait_until,
 )
 from tests.client import ApiClient
@@ -32,14 +32,6 @@ async def isolated_app(settings, redis_port):
     app = create_app(isolated_settings, create_fake_gateways(isolated_settings))
     yield app
     await app.state.runtime.close()
-
-
-@asynccontextmanager
-async def run_redis(port, directory):
-    options = ["--bind", "127.0.0.1", "--port", str(port), "--save", "", "--dir", str(directory)]
-    async with run_process("redis-server", *options) as process:
-        await wait_for_port(port)
-        yield process
 
 
 @asynccontextmanager

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react'
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { requestConfirmation } from '../../stores/confirmationStore'
+import { confirmDiscardChanges } from '../forms/confirmDiscardChanges'
 import { FormScrollView } from '../forms/FormScrollView'
 import { SubmitButton } from '../forms/SubmitButton'
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame'
@@ -37,14 +37,7 @@ export function FormScaffold<Input extends FieldValues, Output>({
   const { isDirty, isSubmitting } = useFormState({ control: form.control })
 
   usePreventRemove(isDirty && !isSubmitting && !isSavedLocally, async ({ data }) => {
-    const shouldDiscard = await requestConfirmation({
-      title: t('forms.discardTitle'),
-      message: t('forms.discardMessage'),
-      confirmLabel: t('forms.discard'),
-      cancelLabel: t('forms.keepEditing'),
-      isDestructive: true,
-    })
-    if (shouldDiscard) {
+    if (await confirmDiscardChanges()) {
       navigation.dispatch(data.action)
     }
   })
