@@ -11,6 +11,9 @@ import { joinDetails } from '../../utils/text'
 import { formatDayHeading, formatEventTimes } from './dateText'
 import { describeRepeat } from './repeatRules'
 
+// The app bar may cut off a longer title.
+const MAX_APP_BAR_TITLE_LENGTH = 28
+
 function FactLine({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View className="flex-row items-center gap-2">
@@ -26,6 +29,11 @@ export function EventFactsCard({ event }: { event: EventRead }) {
   const { t } = useTranslation()
   return (
     <Card className="gap-2">
+      {event.title.length > MAX_APP_BAR_TITLE_LENGTH && (
+        <AppText variant="title" className="pb-1">
+          {event.title}
+        </AppText>
+      )}
       <View className="flex-row items-center gap-3 pb-1">
         <DateTile date={event.startsAt} />
         <View className="flex-1 gap-0.5">

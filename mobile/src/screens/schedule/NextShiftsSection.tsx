@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { HomeRead, OwnShiftRead } from '../../api/generated/types.gen'
+import { AppText } from '../../components/AppText'
 import { Badge } from '../../components/Badge'
 import { RowGroup } from '../../components/Card'
 import { DateTile } from '../../components/DateTile'
@@ -10,7 +11,6 @@ import { IconTile } from '../../components/IconTile'
 import { ListRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
 import { useSchedulePrefetch } from '../../hooks/schedule/calendar'
-import { joinDetails } from '../../utils/text'
 import { formatWallTime } from '../../utils/wallTime'
 import { SubstitutionsSection } from '../substitutions/SubstitutionsSection'
 import { ResponseButtons } from './ResponseButtons'
@@ -61,7 +61,7 @@ function OwnShiftRow({ shift }: { shift: OwnShiftRead }) {
     <>
       <ListRow
         title={shift.roleName}
-        subtitle={joinDetails(formatWallTime(shift.startsAt, 'EEE h:mm a'), shift.campusName)}
+        subtitle={formatWallTime(shift.startsAt, 'EEE h:mm a')}
         leading={<DateTile date={shift.startsAt} />}
         trailing={
           isUnanswered ? (
@@ -72,7 +72,9 @@ function OwnShiftRow({ shift }: { shift: OwnShiftRead }) {
         }
         hasChevron={false}
         onPress={() => navigate('Event', { eventId: shift.eventId })}
-      />
+      >
+        <AppText variant="secondary">{shift.campusName}</AppText>
+      </ListRow>
       {isUnanswered && (
         <View className="px-4 pb-3">
           <ResponseButtons

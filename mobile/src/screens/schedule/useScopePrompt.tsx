@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react'
+import { Keyboard } from 'react-native'
 
 import type { EditScope } from '../../api/generated/types.gen'
 import { type Confirmation, requestConfirmation } from '../../stores/confirmationStore'
@@ -31,6 +32,7 @@ export function useScopePrompt(): ScopePrompt {
   const [scopeSheet, setScopeSheet] = useState<ReactNode>(null)
 
   async function requestScope(request: ScopePromptRequest): Promise<EditScope | null> {
+    Keyboard.dismiss()
     if (request.scopes.length === 1) {
       return confirmSingleScope(request)
     }
