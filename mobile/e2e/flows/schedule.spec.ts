@@ -155,10 +155,12 @@ test('a rotation leaves a turn on away dates open, as its preview says', async (
 test('an own shift that was never opened is readable offline', async ({ signInAs }) => {
   const leader = await signInAs('omar', EMPTY_CHURCH)
   const event = await createEvent(leader)
-  const member = await signInAs('maria')
-  const prefetch = member.page.waitForResponse(`**/events/${event.id}`)
   await assignMember(leader, event.shifts[0].id, 'Maria Bell')
-  await (await prefetch).finished()
+  const member = await signInAs('maria')
+  await member.page.waitForFunction(
+    (path) => performance.getEntriesByType('resource').some(({ name }) => name.endsWith(path)),
+    `/events/${event.id}`,
+  )
 
   await member.setConnected(false)
   await member.expectText(/You’re offline/)

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { EventRead } from '../../api/generated/types.gen'
 import { FormScaffold } from '../../components/layouts/FormScaffold'
 import { useUpdateEvent } from '../../hooks/schedule/events'
 import { useAppForm } from '../../hooks/useAppForm'
+import { pickChangedFields } from '../../utils/changedFields'
 import { showSuccessToast } from '../../utils/toasts'
 import { EventFields } from './EventFields'
 import {
@@ -17,7 +19,9 @@ import {
 } from './eventFormValues'
 import { useScopePrompt } from './useScopePrompt'
 
-export function EditEventForm({ event }: { event: EventRead }) {
+export function EditEventForm(props: { event: EventRead }) {
+  // The edit is relative to the event as it was opened, whatever another leader saves meanwhile.
+  const [event] = useState(props.event)
   const { t } = useTranslation()
   const navigation = useNavigation()
   const updateEvent = useUpdateEvent()
@@ -37,10 +41,8 @@ export function EditEventForm({ event }: { event: EventRead }) {
       confirmLabel: t('schedule.scopes.save'),
     })
     if (scope) {
-      await updateEvent.submit({
-        path: { event_id: event.id },
-        body: { ...toEventBody(values), scope },
-      })
+      const changes = pickChangedFields(toEventBody(values), toEventBody(toEventValues(event)))
+      await updateEvent.submit({ path: { event_id: event.id }, body: { ...changes, scope } })
       navigation.goBack()
       showSuccessToast(t('schedule.eventForm.saved'))
     }

@@ -32,7 +32,7 @@ export function EventScreen({ route, navigation }: ScreenProps<'Event'>) {
       actions={
         canEdit && (
           <IconButton
-            icon="pencil"
+            icon="create-outline"
             accessibilityLabel={t('schedule.event.edit')}
             requiresConnection
             onPress={() => navigation.navigate('EventForm', { eventId })}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { EventRead, ShiftDraft, ShiftRead } from '../../api/generated/types.gen'
@@ -12,6 +13,7 @@ import { FormScaffold } from '../../components/layouts/FormScaffold'
 import { useAccolades } from '../../hooks/accolades'
 import { useCreateShift, useUpdateShift } from '../../hooks/schedule/events'
 import { useAppForm, useNewRecordId } from '../../hooks/useAppForm'
+import { pickChangedFields } from '../../utils/changedFields'
 import { joinDetails } from '../../utils/text'
 import { formatDay } from '../../utils/wallTime'
 import { useScopePrompt } from './useScopePrompt'
@@ -27,11 +29,12 @@ export function ShiftForm({ event, shift }: { event: EventRead; shift?: ShiftRea
   const newShiftId = useNewRecordId()
   const { requestScope, scopeSheet } = useScopePrompt()
   const accolades = useAccolades().data ?? shift?.requiredAccolades
-  const form = useAppForm(zShiftDraft, {
+  const [initialValues] = useState<ShiftDraft>({
     roleName: shift?.roleName ?? '',
     slotCount: shift?.slotCount ?? 1,
     requiredAccoladeIds: shift?.requiredAccolades.map(({ id }) => id) ?? [],
   })
+  const form = useAppForm(zShiftDraft, initialValues)
 
   async function saveShift(values: ShiftDraft): Promise<void> {
     const scope = await requestScope({
@@ -44,10 +47,13 @@ export function ShiftForm({ event, shift }: { event: EventRead; shift?: ShiftRea
     if (!scope) {
       return
     }
-    const body = { ...values, scope }
-    await (shift
-      ? updateShift.submit({ path: { shift_id: shift.id }, body })
-      : createShift.submit({ path: { event_id: event.id }, body: { ...body, id: newShiftId } }))
+    if (shift) {
+      const body = { ...pickChangedFields(values, initialValues), scope }
+      await updateShift.submit({ path: { shift_id: shift.id }, body })
+    } else {
+      const body = { ...values, id: newShiftId, scope }
+      await createShift.submit({ path: { event_id: event.id }, body })
+    }
     navigation.goBack()
   }
 

@@ -53,7 +53,7 @@ export function ShiftMenu({ event, shift }: { event: EventRead; shift: ShiftRead
         actions={[
           {
             label: t('schedule.shift.edit'),
-            icon: 'pencil',
+            icon: 'create-outline',
             onPress: () => navigate('ShiftForm', params),
           },
           shift.canRotate && {
