@@ -1,7 +1,10 @@
 import type { ScreenMap } from '../../navigation/types'
+import { AutoFillScreen } from './AutoFillScreen'
 
 export type AutoFillRoutes = {
   AutoFill: undefined
 }
 
-export const autoFillScreens: ScreenMap<AutoFillRoutes> = {}
+export const autoFillScreens: ScreenMap<AutoFillRoutes> = {
+  AutoFill: { component: AutoFillScreen, requiredRole: 'leader' },
+}

@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+
+import { AppText } from '../../components/AppText'
+import { Avatar } from '../../components/Avatar'
+import { Button } from '../../components/Button'
+import { RowGroup } from '../../components/Card'
+import { DateTile } from '../../components/DateTile'
+import { Icon } from '../../components/Icon'
+import { ListRow } from '../../components/ListRow'
+import { Notice } from '../../components/Notice'
+import { joinDetails } from '../../utils/text'
+import { formatWallTime } from '../../utils/wallTime'
+import { countUnfilledSlots, type DraftEvent, type DraftShift, type DraftSlot } from './draft'
+import { describeShift } from './wording'
+
+interface SlotSelectionProps {
+  onSelectSlot: (slot: DraftSlot) => void
+}
+
+export function ProposedEventCard({
+  event,
+  onSelectSlot,
+}: SlotSelectionProps & { event: DraftEvent }) {
+  const [{ eventTitle, campusName, startsAt }] = event.shifts
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<DateTile date={startsAt} />}
+        title={eventTitle}
+        subtitle={joinDetails(formatWallTime(startsAt, 'EEE h:mm a'), campusName)}
+      />
+      {event.shifts.map((shift, index) => (
+        // An index key lets the list reuse these views when it recycles the card.
+        <ShiftSlots key={index} shift={shift} onSelectSlot={onSelectSlot} />
+      ))}
+    </RowGroup>
+  )
+}
+
+function ShiftSlots({ shift, onSelectSlot }: SlotSelectionProps & { shift: DraftShift }) {
+  const { t } = useTranslation()
+  const unfilledCount = countUnfilledSlots(shift)
+  const shiftLabel = describeShift(shift)
+  return (
+    <View className="gap-1 px-4 py-2.5">
+      <AppText variant="label" color="secondary">
+        {shift.roleName}
+      </AppText>
+      <View className="flex-row flex-wrap gap-x-2">
+        {shift.people.map((person) => (
+          <Pressable
+            key={person.id}
+            role="button"
+            aria-label={t('autoFill.proposal.personLabel', {
+              name: person.name,
+              shift: shiftLabel,
+            })}
+            onPress={() => onSelectSlot({ shift, person })}
+            className="max-w-full py-1 active:opacity-70"
+          >
+            <View className="min-h-10 flex-row items-center gap-1.5 rounded-full bg-neutral-fill pl-1.5 pr-2.5">
+              <Avatar person={person} size={28} />
+              <AppText variant="label" className="shrink">
+                {person.name}
+              </AppText>
+              <Icon
+                name={person.override ? 'warning' : 'chevron-down'}
+                size={14}
+                color={person.override ? 'warning' : 'secondary'}
+              />
+            </View>
+          </Pressable>
+        ))}
+      </View>
+      {unfilledCount > 0 && (
+        <View className="py-1">
+          <Notice
+            tone="warning"
+            message={`${t('autoFill.proposal.openCount', { count: unfilledCount })}. ${t(`autoFill.unfilledReasons.${shift.unfilledReason ?? 'removed'}`)}`}
+          >
+            <Button
+              label={t('autoFill.proposal.choose')}
+              accessibilityLabel={t('autoFill.proposal.chooseLabel', { shift: shiftLabel })}
+              variant="secondary"
+              icon="person-add"
+              isCompact
+              requiresConnection
+              onPress={() => onSelectSlot({ shift })}
+            />
+          </Notice>
+        </View>
+      )}
+    </View>
+  )
+}
