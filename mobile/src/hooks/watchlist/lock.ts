@@ -1,0 +1,79 @@
+import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native'
+import { t } from 'i18next'
+import { createContext, use, useCallback, useEffect, useState } from 'react'
+import { AppState } from 'react-native'
+
+import type { UnlockResult } from '../../device/biometrics'
+import { useConnectivityStore, useIsOnline } from '../../stores/connectivityStore'
+import { useAppServices } from '../useAppServices'
+import { WATCHLIST_QUERIES } from './subjects'
+import { useAppVisibility } from './useAppVisibility'
+
+export type LockStatus = UnlockResult | 'locked' | 'prompting'
+
+export interface WatchlistLock {
+  status: LockStatus
+  /** Watchlist content may be mounted only while this is true. */
+  isRevealed: boolean
+  /** An opaque cover must be drawn while this is true. */
+  isCovered: boolean
+  requestUnlock: () => Promise<void>
+}
+
+export const WatchlistLockContext = createContext<WatchlistLock | null>(null)
+
+export function useWatchlistLock(): WatchlistLock {
+  const lock = use(WatchlistLockContext)
+  if (!lock) {
+    throw new Error('useWatchlistLock must be called inside WatchlistStack.')
+  }
+  return lock
+}
+
+/** Prompts when the calling screen gains focus. Locks when it loses focus or the app is left. */
+export function useLockState(): WatchlistLock {
+  const { device, queryClient } = useAppServices()
+  const navigation = useNavigation()
+  const isFocused = useIsFocused()
+  const isOnline = useIsOnline()
+  const { isAppActive, hasWindowFocus } = useAppVisibility()
+  const [status, setStatus] = useState<LockStatus>('locked')
+
+  const requestUnlock = useCallback(async () => {
+    setStatus('prompting')
+    const result = await device.biometrics
+      .requestUnlock(t('watchlist.lock.prompt'))
+      .catch(() => 'refused' as const)
+    setStatus(navigation.isFocused() ? result : 'locked')
+  }, [device, navigation])
+
+  useFocusEffect(
+    useCallback(() => {
+      if (useConnectivityStore.getState().isOnline) {
+        void requestUnlock()
+      }
+      return () => setStatus('locked')
+    }, [requestUnlock]),
+  )
+
+  useEffect(() => {
+    // Not on `inactive`, which the Face ID prompt itself causes.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') {
+        setStatus('locked')
+      }
+    })
+    return () => subscription.remove()
+  }, [])
+
+  const isRevealed = status === 'unlocked' && isFocused && isOnline && isAppActive
+
+  useEffect(() => {
+    if (isRevealed) {
+      // Garbage collection uses a timer, which does not run in the background.
+      return () => queryClient.removeQueries(WATCHLIST_QUERIES)
+    }
+  }, [isRevealed, queryClient])
+
+  return { status, isRevealed, isCovered: !isRevealed || !hasWindowFocus, requestUnlock }
+}

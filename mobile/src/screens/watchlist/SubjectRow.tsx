@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import type { SubjectSummaryRead } from '../../api/generated/types.gen'
+import { AppText } from '../../components/AppText'
+import { Card } from '../../components/Card'
+import { Icon } from '../../components/Icon'
+import { ListRow } from '../../components/ListRow'
+import { RemoteImage } from '../../components/RemoteImage'
+import { formatDate } from '../../utils/wallTime'
+import { RiskBadge } from './RiskBadge'
+
+interface SubjectRowProps {
+  subject: SubjectSummaryRead
+  onPress: () => void
+  onPhotoError: () => void
+  isDisabled?: boolean
+}
+
+export function SubjectRow({ subject, onPhotoError, ...row }: SubjectRowProps) {
+  const { t } = useTranslation()
+  return (
+    <Card isFlush>
+      <ListRow
+        {...row}
+        title={subject.alias}
+        leading={
+          <View className="h-16 w-16 items-center justify-center overflow-hidden rounded-input bg-neutral-fill">
+            <Icon name="person" size={30} color="outline" />
+            {subject.photoUrl && (
+              <RemoteImage
+                path={subject.photoUrl}
+                cachePolicy="none"
+                onError={onPhotoError}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+          </View>
+        }
+      >
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
+          <RiskBadge riskLevel={subject.riskLevel} />
+          <AppText variant="caption">
+            {t('watchlist.updated', { date: formatDate(subject.updatedAt) })}
+          </AppText>
+        </View>
+      </ListRow>
+    </Card>
+  )
+}
