@@ -6,6 +6,7 @@ import {
   readTaskBoardOptions,
 } from '../../api/generated/@tanstack/react-query.gen'
 import type { TaskColumnRead, TaskRead, TaskStatus } from '../../api/generated/types.gen'
+import { invalidateTopics } from '../../services/queryClient'
 import { PERSISTED } from '../../services/queryPersistence'
 import {
   applyMove,
@@ -86,6 +87,7 @@ export function useBoardColumns([todo, inProgress, done]: TaskColumnRead[], filt
     in_progress: usePagedColumn(inProgress, filter),
     done: usePagedColumn(done, filter),
   }
+  const queryClient = useQueryClient()
   const [pendingMoves, setPendingMoves] = useState<PendingMove[]>([])
   const { perform } = useMoveTask()
 
@@ -101,5 +103,6 @@ export function useBoardColumns([todo, inProgress, done]: TaskColumnRead[], filt
     columns: pendingMoves.reduce(applyMove, savedColumns),
     getPaging: (status: TaskStatus) => pagedColumns[status].paging,
     moveTask,
+    refetch: () => invalidateTopics(queryClient, ['tasks']),
   }
 }

@@ -49,6 +49,8 @@ export const tasks = {
     editTitle: 'Edit task',
     title: 'Title',
     details: 'Details',
+    dueDate: 'Due date',
+    dueTime: 'Due time',
     me: '{{name}} (me)',
     repeatHint: 'When a repeating task is done, a fresh card is added to To-Do.',
     item: 'Item {{number}}',

@@ -8,13 +8,9 @@ import { Card } from '../../components/Card'
 import { TextField } from '../../components/forms/TextField'
 import { IconButton } from '../../components/IconButton'
 import { Section } from '../../components/Section'
-import { MAX_CHECKLIST_LENGTH, type TaskFormInput, type TaskFormValues } from './taskForm'
+import { MAX_CHECKLIST_LENGTH, type TaskFormValues } from './taskForm'
 
-export function ChecklistField({
-  control,
-}: {
-  control: Control<TaskFormInput, unknown, TaskFormValues>
-}) {
+export function ChecklistField({ control }: { control: Control<TaskFormValues> }) {
   const { t } = useTranslation()
   // The default `keyName`, `id`, would hide the items' own ids.
   const { fields, append, remove } = useFieldArray({ control, name: 'checklist', keyName: 'key' })

@@ -47,7 +47,7 @@ export function TaskBoardScreen() {
       <ScreenFrame {...frame}>
         <View className="px-4 pb-1 pt-4">{filters}</View>
         {/* The key discards the pages and scroll offsets of the previous filter. */}
-        <Board key={JSON.stringify(filter)} board={board} filter={filter} refetch={query.refetch} />
+        <Board key={JSON.stringify(filter)} board={board} filter={filter} />
       </ScreenFrame>
     )
   }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import type { TaskRead } from '../../api/generated/types.gen'
@@ -20,6 +21,7 @@ import { showSuccessToast } from '../../utils/toasts'
 import { ChecklistField } from './ChecklistField'
 import {
   buildNewTaskValues,
+  buildTaskBody,
   buildTaskValues,
   MAX_DETAILS_LENGTH,
   taskFormSchema,
@@ -54,15 +56,16 @@ function TaskForm({ task, values }: { task?: TaskRead; values: TaskFormValues })
   // Fixed at opening, so that saving does not undo what a teammate has changed since.
   const [initialValues] = useState(values)
   const form = useAppForm(taskFormSchema, initialValues)
+  const dueDate = useWatch({ control: form.control, name: 'dueDate' })
   const assigneeOptions = useAssigneeOptions(task?.assignee)
   const campusOptions = useCampusOptions([initialValues.campusId])
 
   async function saveTask(savedValues: TaskFormValues): Promise<void> {
     if (task) {
-      const body = pickChangedFields(savedValues, initialValues)
+      const body = pickChangedFields(buildTaskBody(savedValues), buildTaskBody(initialValues))
       await updateTask.submit({ path: { task_id: task.id }, body })
     } else {
-      await createTask.submit({ body: { ...savedValues, id: newTaskId } })
+      await createTask.submit({ body: { ...buildTaskBody(savedValues), id: newTaskId } })
       showSuccessToast(t('tasks.form.added'))
     }
     navigation.goBack()
@@ -100,11 +103,19 @@ function TaskForm({ task, values }: { task?: TaskRead; values: TaskFormValues })
         />
         <DateTimeField
           control={form.control}
-          name="dueAt"
-          label={t('tasks.due')}
-          mode="dateTime"
+          name="dueDate"
+          label={t('tasks.form.dueDate')}
+          mode="date"
           isClearable
         />
+        {dueDate && (
+          <DateTimeField
+            control={form.control}
+            name="dueTime"
+            label={t('tasks.form.dueTime')}
+            mode="time"
+          />
+        )}
         <ChoiceField
           control={form.control}
           name="repeatRule"

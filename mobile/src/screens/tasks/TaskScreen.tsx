@@ -42,8 +42,8 @@ export function TaskScreen({ route }: ScreenProps<'Task'>) {
               )}
             />
           )}
-          <TaskFacts task={task} />
           {task.checklist.length > 0 && <TaskChecklist task={task} />}
+          <TaskFacts task={task} />
           <AppText variant="secondary" className="px-1 text-center">
             {task.createdBy
               ? t('tasks.addedBy', { name: task.createdBy.name, date: formatDate(task.createdAt) })

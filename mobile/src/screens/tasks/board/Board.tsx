@@ -15,15 +15,14 @@ import { useBoardDrag } from './useBoardDrag'
 interface BoardProps {
   board: TaskBoardRead
   filter: TaskFilter
-  refetch: () => Promise<unknown>
 }
 
 /** Three columns that page sideways, with cards that a long press lifts. */
-export function Board({ board, filter, refetch }: BoardProps) {
+export function Board({ board, filter }: BoardProps) {
   const { width } = useWindowDimensions()
   const isOnline = useIsOnline()
   const [viewport] = useState(() => new BoardViewport())
-  const { columns, getPaging, moveTask } = useBoardColumns(board.columns, filter)
+  const { columns, getPaging, moveTask, refetch } = useBoardColumns(board.columns, filter)
   const { gesture, drag, pointer } = useBoardDrag({
     viewport,
     columns,
