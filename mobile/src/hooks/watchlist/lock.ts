@@ -4,6 +4,7 @@ import { createContext, use, useCallback, useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 
 import type { UnlockResult } from '../../device/biometrics'
+import { answerConfirmation } from '../../stores/confirmationStore'
 import { useConnectivityStore, useIsOnline } from '../../stores/connectivityStore'
 import { useAppServices } from '../useAppServices'
 import { WATCHLIST_QUERIES } from './subjects'
@@ -70,8 +71,12 @@ export function useLockState(): WatchlistLock {
 
   useEffect(() => {
     if (isRevealed) {
-      // Garbage collection uses a timer, which does not run in the background.
-      return () => queryClient.removeQueries(WATCHLIST_QUERIES)
+      return () => {
+        // Garbage collection uses a timer, which does not run in the background.
+        queryClient.removeQueries(WATCHLIST_QUERIES)
+        // An open dialog is drawn above the cover, and would still act on an entry.
+        answerConfirmation(false)
+      }
     }
   }, [isRevealed, queryClient])
 
