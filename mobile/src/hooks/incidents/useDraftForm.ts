@@ -50,16 +50,16 @@ export function useDraftForm(draft: Draft, { savesAtOnce, followsDefaults }: Dra
   const freshDefaults = isFetchedAfterMount && isSuccess ? defaults : undefined
   const [hasSaveFailed, setHasSaveFailed] = useState(false)
 
-  async function saveForm(): Promise<void> {
+  function saveForm(): Promise<void> {
     const fields = { ...form.getValues() }
     const shift = shifts.find(({ id }) => id === fields.shiftId) ?? null
-    try {
-      await saveDraft(services, { ...draft, fields, shift })
-      setHasSaveFailed(false)
-    } catch (error) {
-      setHasSaveFailed(true)
-      throw error
-    }
+    return saveDraft(services, { ...draft, fields, shift }).then(
+      () => setHasSaveFailed(false),
+      (error: unknown) => {
+        setHasSaveFailed(true)
+        throw error
+      },
+    )
   }
 
   const saveChange = useEffectEvent(() => {

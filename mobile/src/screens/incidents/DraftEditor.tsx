@@ -7,11 +7,14 @@ import { Card } from '../../components/Card'
 import { IconButton } from '../../components/IconButton'
 import { FormScaffold } from '../../components/layouts/FormScaffold'
 import type { PhotoSource } from '../../device/photoPicker'
+import { useIsDraftLinked } from '../../hooks/incidents/drafts'
 import { useDraftActions } from '../../hooks/incidents/useDraftActions'
 import { type DraftFormOptions, useDraftForm } from '../../hooks/incidents/useDraftForm'
+import { useMembership } from '../../hooks/useMembership'
 import type { Draft } from '../../services/incidents/draft'
 import { requestConfirmation } from '../../stores/confirmationStore'
 import { showErrorToast, showSuccessToast } from '../../utils/toasts'
+import { SubjectLinkSection } from '../watchlist/SubjectLinkSection'
 import { DraftFieldCards } from './DraftFieldCards'
 import { DraftPhotosField } from './DraftPhotosField'
 import { SaveStatus } from './SaveStatus'
@@ -26,7 +29,9 @@ export function DraftEditor({ title, draft, isStored, ...options }: DraftEditorP
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { form, shifts, saveForm, hasSaveFailed } = useDraftForm(draft, options)
-  const { deleteDraft, pickPhotos } = useDraftActions(draft)
+  const { deleteDraft, pickPhotos, syncDraft } = useDraftActions(draft)
+  const { isLeader } = useMembership()
+  const isLinked = useIsDraftLinked(draft)
   const [photoTask, setPhotoTask] = useState<Promise<void> | null>(null)
 
   function addPhotos(source: PhotoSource): void {
@@ -82,6 +87,13 @@ export function DraftEditor({ title, draft, isStored, ...options }: DraftEditorP
       <Card>
         <DraftPhotosField draft={draft} isAdding={photoTask !== null} onAdd={addPhotos} />
       </Card>
+      {isLeader && (
+        <SubjectLinkSection
+          incidentId={draft.serverId}
+          isLinked={isLinked}
+          prepare={() => saveForm().then(syncDraft)}
+        />
+      )}
     </FormScaffold>
   )
 }

@@ -11,6 +11,7 @@ import { Section } from '../../components/Section'
 import { getVisibleData } from '../../components/states/QueryView'
 import { useReport } from '../../hooks/incidents/reports'
 import { formatDateTime } from '../../utils/wallTime'
+import { SubjectLinkSection } from '../watchlist/SubjectLinkSection'
 import { ExportButton } from './ExportButton'
 import { FollowUpsSection } from './FollowUpsSection'
 import { getStateBadge } from './labels'
@@ -63,6 +64,12 @@ export function ReportView({ incidentId }: { incidentId: string }) {
                 />
               </Card>
             </Section>
+          )}
+          {report.canReview && (
+            <SubjectLinkSection
+              incidentId={report.id}
+              isLinked={Boolean(report.isLinkedToWatchlist)}
+            />
           )}
           <FollowUpsSection followUps={report.followUps} />
           <ReportStateControl report={report} />
