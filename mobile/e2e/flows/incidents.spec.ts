@@ -131,7 +131,7 @@ test('an admin filters reports, exports one, and finds that in the audit log', a
   await dana.expectNoText('Propped door')
 
   const download = dana.page.waitForEvent('download')
-  await dana.tap(/^Stolen bicycle/, 'Export as PDF', 'Export')
+  await dana.tap(/^Stolen bicycle/, 'Export report', /^Share as PDF/)
   expect((await download).suggestedFilename()).toMatch(/^incident-report-\d{4}-001\.pdf$/)
 
   await dana.tap('Close report')

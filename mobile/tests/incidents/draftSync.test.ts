@@ -53,6 +53,17 @@ describe('saving', () => {
     expect(listEntries()).toEqual([])
   })
 
+  test('keystrokes that outpace storage are one write', async () => {
+    const draft = await createDraft(services, 'A')
+    const write = jest.spyOn(services.storage.durable, 'write')
+
+    await Promise.all(['Ab', 'Abc', 'Abcd'].map((text) => editNarrative(services, draft, text)))
+
+    expect(write.mock.calls.filter(([key]) => key.startsWith('incidentDraft:'))).toMatchObject([
+      [expect.any(String), { fields: { narrative: 'Abcd' } }],
+    ])
+  })
+
   test('a draft written offline is sent after a restart', async () => {
     fakeServer.onPut(DRAFT_PATH).networkError()
     await createDraft(services)

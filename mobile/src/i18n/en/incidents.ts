@@ -119,11 +119,10 @@ export const incidents = {
   closed: 'Report closed',
   reopened: 'Report reopened',
   closedBy: 'Closed by {{name}} · {{time}}',
-  exportPdf: 'Export as PDF',
-  exportTitle: 'Export as PDF?',
-  exportMessage:
-    'The PDF has the report, its photos and follow-ups. Anyone you send it to can read it. The export is recorded in the audit log.',
-  export: 'Export',
+  export: 'Export report',
+  exportMessage: 'Anyone you send it to can read it. The export is recorded in the audit log.',
+  exportPdf: 'Share as PDF',
+  exportPdfHint: 'With its photos and follow-ups',
 }
 
 export const incidentsErrors = {

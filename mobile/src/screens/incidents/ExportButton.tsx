@@ -1,32 +1,39 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { IncidentRead } from '../../api/generated/types.gen'
 import { IconButton } from '../../components/IconButton'
+import { ActionSheet } from '../../components/overlays/ActionSheet'
 import { useExportReport } from '../../hooks/incidents/reports'
-import { requestConfirmation } from '../../stores/confirmationStore'
 
 export function ExportButton({ report }: { report: IncidentRead }) {
   const { t } = useTranslation()
   const exportReport = useExportReport()
-
-  async function confirmExport(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('incidents.exportTitle'),
-      message: t('incidents.exportMessage'),
-      confirmLabel: t('incidents.export'),
-    })
-    if (isConfirmed) {
-      await exportReport.perform(report)
-    }
-  }
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   return (
-    <IconButton
-      icon="share-outline"
-      accessibilityLabel={t('incidents.exportPdf')}
-      isBusy={exportReport.isPending}
-      requiresConnection
-      onPress={confirmExport}
-    />
+    <>
+      <IconButton
+        icon="share-outline"
+        accessibilityLabel={t('incidents.export')}
+        isBusy={exportReport.isPending}
+        requiresConnection
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ActionSheet
+        isVisible={isSheetOpen}
+        title={t('incidents.export')}
+        subtitle={t('incidents.exportMessage')}
+        onClose={() => setIsSheetOpen(false)}
+        actions={[
+          {
+            label: t('incidents.exportPdf'),
+            description: t('incidents.exportPdfHint'),
+            icon: 'document-text',
+            onPress: () => exportReport.perform(report),
+          },
+        ]}
+      />
+    </>
   )
 }

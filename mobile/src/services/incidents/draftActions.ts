@@ -8,16 +8,31 @@ import { commitDraft } from './syncOperation'
 
 const AUTOSAVE_DELAY_MS = 800
 
+/** By draft id, the save that waits for the lock. */
+const waitingSaves = new Map<string, { edited: Draft; result: Promise<void> }>()
+
 /** Stores the fields and shift of `edited`. A draft that is not stored yet is created. */
 export function saveDraft(services: AppServices, edited: Draft): Promise<void> {
-  return runWithDraftLock(async () => {
-    const draft = (await readDraft(services, edited.id)) ?? edited
-    if (draft.intent === 'save') {
-      const { fields, shift } = edited
-      const updatedAt = new Date().toISOString()
-      await commitDraft(services, { ...draft, fields, shift, updatedAt }, AUTOSAVE_DELAY_MS)
-    }
-  })
+  // Keystrokes share one waiting save, so that slow storage is never more than one write behind.
+  const save = waitingSaves.get(edited.id) ?? {
+    edited,
+    result: runWithDraftLock((): Promise<void> => {
+      waitingSaves.delete(edited.id)
+      return storeEdit(services, save.edited)
+    }),
+  }
+  save.edited = edited
+  waitingSaves.set(edited.id, save)
+  return save.result
+}
+
+async function storeEdit(services: AppServices, edited: Draft): Promise<void> {
+  const draft = (await readDraft(services, edited.id)) ?? edited
+  if (draft.intent === 'save') {
+    const { fields, shift } = edited
+    const updatedAt = new Date().toISOString()
+    await commitDraft(services, { ...draft, fields, shift, updatedAt }, AUTOSAVE_DELAY_MS)
+  }
 }
 
 /** Runs `update` on the stored draft under the lock. Rejects with `not_found` if there is none. */
