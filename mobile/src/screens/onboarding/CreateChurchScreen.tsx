@@ -10,7 +10,7 @@ import { FormScaffold } from '../../components/layouts/FormScaffold'
 import { QueryGate } from '../../components/layouts/QueryGate'
 import { useCreateChurch, useTimeZones } from '../../hooks/session'
 import { useAppForm, useNewRecordId } from '../../hooks/useAppForm'
-import { buildTimeZoneOption } from './timeZoneOptions'
+import { buildTimeZoneOption, findTimeZone } from './timeZoneOptions'
 
 export function CreateChurchScreen() {
   const { t } = useTranslation()
@@ -27,7 +27,7 @@ function ChurchForm({ timeZones }: { timeZones: TimeZoneRead[] }) {
   const form = useAppForm(zChurchCreate, {
     id: useNewRecordId(),
     name: '',
-    timeZone: timeZones.find(({ name }) => name === getCalendars()[0].timeZone)?.name,
+    timeZone: findTimeZone(timeZones, getCalendars()[0].timeZone)?.name,
     campusName: t('onboarding.defaultCampusName'),
   })
 

@@ -16,3 +16,11 @@ export function buildTimeZoneOption({ name, utcOffsetMinutes }: TimeZoneRead): O
     }),
   }
 }
+
+/** A phone may know its zone by an older name, such as `Asia/Calcutta`. */
+export function findTimeZone(
+  timeZones: TimeZoneRead[],
+  name: string | null,
+): TimeZoneRead | undefined {
+  return timeZones.find((zone) => name !== null && [zone.name, ...zone.aliases].includes(name))
+}
