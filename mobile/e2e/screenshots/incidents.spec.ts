@@ -16,7 +16,9 @@ test('reviewing reports', async ({ signInAs }) => {
   await phone.tap(/^Fall on the lobby steps/)
   await phone.expectText('Follow-ups')
   await captureScreen(phone, 'incident')
-  await phone.tap('Close report')
+  await phone.tap('Export report')
+  await captureScreen(phone, 'incident-export')
+  await phone.tap('Close', 'Close report')
   await phone.findControl('Reopen report').scrollIntoViewIfNeeded()
   await captureScreen(phone, 'incident-closed')
 

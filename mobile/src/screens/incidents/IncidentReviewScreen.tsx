@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -18,25 +19,22 @@ import { MissingDraftView } from './MissingDraftView'
 import { PhotoFailureNotices } from './PhotoFailureNotices'
 
 /** Submitting returns to the form's screen, which then shows the report instead of the form. */
-export function IncidentReviewScreen({ navigation, route }: ScreenProps<'IncidentReview'>) {
+export function IncidentReviewScreen({ route }: ScreenProps<'IncidentReview'>) {
   const { t } = useTranslation()
   const { draftId } = route.params
 
   return (
     <QueryGate title={t('incidents.review')} query={useDraft(draftId)}>
       {(draft) =>
-        draft ? (
-          <DraftReview draft={draft} onSubmitted={navigation.goBack} />
-        ) : (
-          <MissingDraftView title={t('incidents.review')} />
-        )
+        draft ? <DraftReview draft={draft} /> : <MissingDraftView title={t('incidents.review')} />
       }
     </QueryGate>
   )
 }
 
-function DraftReview({ draft, onSubmitted }: { draft: Draft; onSubmitted: () => void }) {
+function DraftReview({ draft }: { draft: Draft }) {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const membership = useMembership()
   const { data: defaults } = useFormDefaults()
   const { submitDraft } = useDraftActions(draft)
@@ -46,7 +44,9 @@ function DraftReview({ draft, onSubmitted }: { draft: Draft; onSubmitted: () => 
     setIsSubmitting(true)
     try {
       await submitDraft()
-      onSubmitted()
+      if (navigation.isFocused()) {
+        navigation.goBack()
+      }
     } catch (error) {
       showErrorToast(error)
       setIsSubmitting(false)
@@ -57,7 +57,18 @@ function DraftReview({ draft, onSubmitted }: { draft: Draft; onSubmitted: () => 
     <ScrollScaffold
       title={t('incidents.review')}
       offlineMessage={t('incidents.reviewOffline')}
-      footer={<Button label={t('incidents.submit')} isBusy={isSubmitting} onPress={submitReport} />}
+      footer={
+        <>
+          <Button label={t('incidents.submit')} isBusy={isSubmitting} onPress={submitReport} />
+          {/* Last, where the form's button is, so that a double tap on that submits nothing. */}
+          <Button
+            variant="secondary"
+            label={t('forms.keepEditing')}
+            isDisabled={isSubmitting}
+            onPress={navigation.goBack}
+          />
+        </>
+      }
     >
       <AppText className="px-1">{t('incidents.reviewIntro')}</AppText>
       <AudienceNotice author={membership} audience={defaults?.audience} />

@@ -12,10 +12,12 @@ import { getStateBadge } from './labels'
 export function ReportRow({ report }: { report: IncidentSummaryRead }) {
   const { navigate } = useNavigation()
   const time = report.occurredAt && formatDateTime(report.occurredAt)
+  // `Main Campus` becomes `Main`, so that the details fit on one line.
+  const campusName = report.campusName?.replace(/ campus$/i, '')
   return (
     <IncidentCard
       title={report.displayTitle}
-      details={joinDetails(report.number, time, report.campusName)}
+      details={joinDetails(report.number, time, campusName)}
       category={report.category}
       severity={report.severity}
       status={getStateBadge(report.state)}

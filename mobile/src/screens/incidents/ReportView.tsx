@@ -65,13 +65,13 @@ export function ReportView({ incidentId }: { incidentId: string }) {
               </Card>
             </Section>
           )}
+          <FollowUpsSection followUps={report.followUps} />
           {report.canReview && (
             <SubjectLinkSection
               incidentId={report.id}
               isLinked={Boolean(report.isLinkedToWatchlist)}
             />
           )}
-          <FollowUpsSection followUps={report.followUps} />
           <ReportStateControl report={report} />
         </>
       )}
