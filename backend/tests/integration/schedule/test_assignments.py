@@ -182,7 +182,7 @@ async def test_declining_a_self_taken_slot_alerts_the_campus_leaders(team):
     await team.member.post_json(f"/shifts/{shift.id}/decline")
 
     [alert] = await list_alerts(team, team.admin)
-    assert alert.title == "Maria Bell can't serve"
+    assert alert.title == "Maria Bell can’t serve"
 
 
 async def test_member_can_accept_after_declining(team):

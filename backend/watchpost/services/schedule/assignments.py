@@ -140,7 +140,7 @@ async def decline_shift(session: Session, actor: Actor, shift_id: UUID) -> None:
         if other.state != AssignmentState.DECLINED
     )
     content = build_schedule_alert(
-        f"{actor.membership.name} can't serve",
+        f"{actor.membership.name} can’t serve",
         f"{describe_shift(actor.church, event, shift)}.",
         event.id,
     )

@@ -29,7 +29,7 @@ class ChangeKind(StrEnum):
 
 
 ALERT_TITLES = {
-    ChangeKind.ADDED: "You're asked to serve",
+    ChangeKind.ADDED: "You’re asked to serve",
     ChangeKind.CHANGED: "Your shift changed",
     ChangeKind.REMOVED: "You were taken off a shift",
     ChangeKind.CANCELLED: "Your shift was cancelled",
