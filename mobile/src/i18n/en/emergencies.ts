@@ -10,7 +10,7 @@ export const emergencies = {
   statuses: { active: 'Help needed', resolved: 'All clear', false_alarm: 'False alarm' },
   drill: 'Drill',
   call: 'Call {{number}}',
-  disclaimer: 'Watchpost alerts your team. It does not call emergency services.',
+  disclaimer: 'Watchpost does not call emergency services.',
   drillCall: {
     title: 'This is only a drill',
     message: 'This would place a real call to {{number}}.',
@@ -30,7 +30,7 @@ export const emergencies = {
     confirmTitle: 'Alert your team now?',
     confirmMessage: 'Their phones will show: {{summary}}',
     confirm: 'Send alert',
-    offline: 'No signal. Sending may fail, so have your radio ready.',
+    offline: 'No signal. Have your radio ready.',
     sending: 'Sending…',
     sendingMessage: 'Alerting your team.',
     unconfirmed: 'Not confirmed. Use your radio or call {{number}}',

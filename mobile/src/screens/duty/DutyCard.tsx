@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { AccessibilityInfo, Pressable, View } from 'react-native'
 
 import type { CurrentDutyRead } from '../../api/generated/types.gen'
 import { AppText } from '../../components/AppText'
@@ -11,7 +11,6 @@ import { Icon } from '../../components/Icon'
 import { DUTY_CLOCK_INTERVAL_MS, useCreateCheckIn } from '../../hooks/duty'
 import { useNow } from '../../hooks/useNow'
 import { joinDetails } from '../../utils/text'
-import { showSuccessToast } from '../../utils/toasts'
 import { formatRelativeDate, formatTime, formatTimeRange } from '../../utils/wallTime'
 
 export function DutyCard({ duty }: { duty: CurrentDutyRead }) {
@@ -32,7 +31,7 @@ export function DutyCard({ duty }: { duty: CurrentDutyRead }) {
 
   async function checkIn(): Promise<void> {
     if (await createCheckIn.perform({ path: { assignment_id: duty.assignmentId } })) {
-      showSuccessToast(t('duty.checkedIn'))
+      AccessibilityInfo.announceForAccessibility(t('duty.checkedIn'))
     }
   }
 

@@ -8,19 +8,26 @@ import { Button } from '../../components/Button'
 import { ListRow } from '../../components/ListRow'
 import { ActionSheet } from '../../components/overlays/ActionSheet'
 import { useCreateCheckIn, useDeleteCheckIn } from '../../hooks/duty'
+import { useMembership } from '../../hooks/useMembership'
 import { callPhoneNumber } from '../../utils/phoneCalls'
 import { joinDetails } from '../../utils/text'
 import { formatTime, formatTimeRange } from '../../utils/wallTime'
 import { CallPersonButton } from './CallPersonButton'
 
-export function DutyRosterRow({ entry }: { entry: DutyRosterEntryRead }) {
+interface DutyRosterRowProps {
+  entry: DutyRosterEntryRead
+  showsCampus: boolean
+}
+
+export function DutyRosterRow({ entry, showsCampus }: DutyRosterRowProps) {
   const { t } = useTranslation()
   const createCheckIn = useCreateCheckIn()
   const deleteCheckIn = useDeleteCheckIn()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
-  const { person, phone } = entry
+  const { person } = entry
+  const phone = useMembership().id === person.id ? null : entry.phone
   const request = { path: { assignment_id: entry.assignmentId } }
-  const post = joinDetails(entry.roleName, entry.campusName)
+  const post = joinDetails(entry.roleName, showsCampus && entry.campusName)
 
   return (
     <>

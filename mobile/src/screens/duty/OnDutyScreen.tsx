@@ -44,39 +44,34 @@ export function OnDutyScreen() {
             message={t('duty.emptyMessage')}
           />
         ) : (
-          <>
-            <RosterSection
-              titleKey="duty.checkedInSection"
-              entries={entries.filter((entry) => entry.checkedInAt)}
-            />
-            <RosterSection
-              titleKey="duty.expectedSection"
-              entries={entries.filter((entry) => !entry.checkedInAt)}
-            />
-          </>
+          <Roster entries={entries} />
         )
       }
     </DetailScaffold>
   )
 }
 
-interface RosterSectionProps {
-  titleKey: 'duty.checkedInSection' | 'duty.expectedSection'
-  entries: DutyRosterEntryRead[]
-}
-
-function RosterSection({ titleKey, entries }: RosterSectionProps) {
+function Roster({ entries }: { entries: DutyRosterEntryRead[] }) {
   const { t } = useTranslation()
-  if (entries.length === 0) {
-    return null
-  }
-  return (
-    <Section title={t(titleKey, { count: entries.length })}>
-      <RowGroup>
-        {entries.map((entry) => (
-          <DutyRosterRow key={entry.assignmentId} entry={entry} />
-        ))}
-      </RowGroup>
-    </Section>
-  )
+  const hasSeveralCampuses = new Set(entries.map(({ campusId }) => campusId)).size > 1
+  const sections = [
+    { titleKey: 'duty.checkedInSection', rows: entries.filter((entry) => entry.checkedInAt) },
+    { titleKey: 'duty.expectedSection', rows: entries.filter((entry) => !entry.checkedInAt) },
+  ] as const
+
+  return sections
+    .filter(({ rows }) => rows.length > 0)
+    .map(({ titleKey, rows }) => (
+      <Section key={titleKey} title={t(titleKey, { count: rows.length })}>
+        <RowGroup>
+          {rows.map((entry) => (
+            <DutyRosterRow
+              key={entry.assignmentId}
+              entry={entry}
+              showsCampus={hasSeveralCampuses}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    ))
 }

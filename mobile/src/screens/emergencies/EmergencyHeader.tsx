@@ -62,7 +62,7 @@ export function EmergencyHeader({ emergency }: { emergency: EmergencyRead }) {
       <AppText role="heading" variant="screenTitle" {...textProps}>
         {endedAt ? describeHeadline(emergency) : t(`emergencies.types.${emergency.type}`)}
       </AppText>
-      <AppText variant="button" numberOfLines={3} className="py-0.5" {...textProps}>
+      <AppText variant="button" className="py-0.5" {...textProps}>
         {joinDetails(emergency.location, emergency.campusName)}
       </AppText>
       <AppText variant="secondary" {...textProps}>

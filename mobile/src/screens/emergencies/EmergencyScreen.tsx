@@ -47,22 +47,19 @@ function EmergencyView({ emergency }: { emergency: EmergencyRead }) {
           {emergency.isDrill && <Notice message={t('emergencies.drillNotice')} />}
           {emergency.canRespond && <ResponseButtons emergency={emergency} />}
           <EmergencyProgress emergency={emergency} />
+          <LatestUpdate timeline={emergency.timeline} />
           <View className="flex-row flex-wrap gap-3">
             <CallEmergencyNumberButton isDrill={emergency.isDrill} />
             <ProtocolButton />
           </View>
-          <AppText variant="secondary" className="px-1 text-center">
-            {t('emergencies.disclaimer')}
-          </AppText>
-          <LatestUpdate timeline={emergency.timeline} />
-          <RecipientList emergency={emergency} />
           <Card className="gap-0.5">
             <AppText variant="secondary">{t('emergencies.dispatcher')}</AppText>
             <AppText variant="rowTitle" selectable>
               {emergency.campusAddress || emergency.campusName}
             </AppText>
-            {emergency.location ? <AppText selectable>{emergency.location}</AppText> : null}
+            <AppText variant="secondary">{t('emergencies.disclaimer')}</AppText>
           </Card>
+          <RecipientList emergency={emergency} />
           <EmergencyTimeline timeline={emergency.timeline} />
         </>
       ) : (

@@ -1,12 +1,15 @@
 import { clsx } from 'clsx'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 
 import type { EmergencyType } from '../../api/generated/types.gen'
 import { zEmergencyType } from '../../api/generated/zod.gen'
 import { AppText } from '../../components/AppText'
 import { Icon } from '../../components/Icon'
 import { EMERGENCY_ICONS } from './presentation'
+
+// Below this width, at the user's text size, the longest label would break inside a word.
+const MIN_TWO_COLUMN_WIDTH = 350
 
 interface EmergencyTypePickerProps {
   value: EmergencyType | undefined
@@ -15,6 +18,8 @@ interface EmergencyTypePickerProps {
 
 export function EmergencyTypePicker({ value, onChange }: EmergencyTypePickerProps) {
   const { t } = useTranslation()
+  const { width, fontScale } = useWindowDimensions()
+  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH
   return (
     <View
       role="radiogroup"
@@ -31,7 +36,8 @@ export function EmergencyTypePicker({ value, onChange }: EmergencyTypePickerProp
             aria-checked={isSelected}
             onPress={() => onChange(type)}
             className={clsx(
-              'min-h-16 min-w-[48%] grow flex-row items-center gap-2 rounded-button border px-3 py-2 active:opacity-70',
+              'grow flex-row items-center gap-2 rounded-button border px-3 py-2 active:opacity-70',
+              hasTwoColumns ? 'min-h-16 basis-2/5' : 'min-h-12 basis-full',
               isSelected ? 'border-alarm bg-alarm' : 'border-card-edge bg-card',
             )}
           >

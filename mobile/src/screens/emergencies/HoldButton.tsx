@@ -79,7 +79,7 @@ export function HoldButton({ label, gradient, isDisabled, ...props }: HoldButton
           fillStyle,
         ]}
       />
-      {!isDisabled && <Icon name="finger-print" size={26} color={color} />}
+      {!isDisabled && <Icon name="radio" size={26} color={color} />}
       <AppText
         variant={isDisabled ? 'button' : 'title'}
         color={color}

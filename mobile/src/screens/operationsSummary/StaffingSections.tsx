@@ -15,7 +15,7 @@ import { WarningBadges } from '../schedule/WarningBadges'
 import { SummarySection } from './SummarySection'
 
 function describeShift({ roleName, startsAt }: { roleName: string; startsAt: string }): string {
-  return joinDetails(roleName, `${formatDay(startsAt)}, ${formatTime(startsAt)}`)
+  return `${roleName}\n${joinDetails(formatDay(startsAt), formatTime(startsAt))}`
 }
 
 export function StaffingSections({ summary }: { summary: OperationsSummaryRead }) {
@@ -30,7 +30,7 @@ export function StaffingSections({ summary }: { summary: OperationsSummaryRead }
             key={shift.shiftId}
             leading={<DateTile date={shift.startsAt} />}
             title={shift.roleName}
-            subtitle={joinDetails(formatWallTime(shift.startsAt, 'EEE h:mm a'), shift.campusName)}
+            subtitle={`${formatWallTime(shift.startsAt, 'EEE h:mm a')}\n${shift.campusName}`}
             trailing={
               <Badge
                 label={t('operationsSummary.openCount', { count: shift.openCount })}
