@@ -119,6 +119,20 @@ test('two phones that edit one draft keep both versions', async ({ signInAs }) =
     .toMatchObject([{ excerpt: 'Edited on the second phone' }])
 })
 
+test('a watchlist link made on the form stays on the report', async ({ signInAs }) => {
+  const omar = await signInAs('omar')
+  await omar.tap('New report')
+  await fillReport(omar)
+
+  await omar.tap(/^Link to watchlist/, /^Custody order/)
+  await omar.expectText('Linked to a watchlist entry')
+  await expect(omar.findField('What happened')).toHaveValue(NARRATIVE)
+  await omar.tap('Review report', 'Submit report')
+
+  await omar.expectText('No follow-ups yet.')
+  await omar.expectText('Linked to a watchlist entry')
+})
+
 test('an admin filters reports, exports one, and finds that in the audit log', async ({
   signInAs,
 }) => {
