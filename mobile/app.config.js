@@ -27,11 +27,11 @@ module.exports = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: getAssetPath('mark.png'), backgroundColor: BRAND_COLOR },
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    // WRITE_EXTERNAL_STORAGE stays: before Android 10 the camera does not open without it.
     blockedPermissions: [
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [

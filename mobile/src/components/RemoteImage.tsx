@@ -14,5 +14,13 @@ export function RemoteImage({ path, ...props }: RemoteImageProps) {
     () => (path.startsWith('/') ? buildRemoteSource(path) : { uri: path }),
     [path],
   )
-  return <Image source={source} recyclingKey={path} cachePolicy="memory" alt="" {...props} />
+  return (
+    <Image
+      source={source}
+      recyclingKey={path}
+      cachePolicy="memory"
+      accessibilityLabel=""
+      {...props}
+    />
+  )
 }

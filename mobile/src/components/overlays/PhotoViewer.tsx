@@ -75,7 +75,7 @@ function ZoomablePhoto({
           <RemoteImage
             path={path}
             cachePolicy={cachePolicy}
-            alt={t('photos.photo')}
+            accessibilityLabel={t('photos.photo')}
             contentFit="contain"
             style={{ flex: 1 }}
           />
