@@ -59,8 +59,12 @@ function DeviceRow({ id, name, isCurrent, signedInAt, lastUsedAt }: DeviceRead) 
       title={name}
       subtitle={t('settings.devices.signedIn', { date: formatRelativeDate(signedInAt) })}
       trailing={isCurrent && <Badge label={t('settings.devices.current')} tone="success" />}
-      action={
-        !isCurrent && (
+    >
+      {!isCurrent && (
+        <>
+          <AppText variant="secondary">
+            {t('settings.devices.lastUsed', { date: formatRelativeDate(lastUsedAt) })}
+          </AppText>
           <Button
             label={t('signIn.signOut')}
             accessibilityLabel={t('settings.devices.signOutDevice', { name })}
@@ -68,15 +72,10 @@ function DeviceRow({ id, name, isCurrent, signedInAt, lastUsedAt }: DeviceRead) 
             isCompact
             requiresConnection
             isBusy={signOutDevice.isPending}
+            className="mt-2 self-start"
             onPress={confirmSignOut}
           />
-        )
-      }
-    >
-      {!isCurrent && (
-        <AppText variant="secondary">
-          {t('settings.devices.lastUsed', { date: formatRelativeDate(lastUsedAt) })}
-        </AppText>
+        </>
       )}
     </ListRow>
   )
