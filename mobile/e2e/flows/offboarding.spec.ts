@@ -24,6 +24,8 @@ test('deactivating shows its effects and ends access, and reactivating restores 
   await admin.tap('Reactivate')
   await admin.expectText('Reactivate Omar Reyes?')
   await admin.tap('Reactivate')
+  await admin.expectText('Omar Reyes was reactivated.')
+  await omar.restart()
   await expect(omar.findControl('More')).toBeVisible()
 })
 

@@ -74,7 +74,10 @@ export const rosterImport = {
   unnamedColumn: 'Column {{number}}',
   columnQuestion: 'What is in “{{column}}”?',
   columnsHint: 'Tap a column to change how it’s read.',
-  ignoredColumns: 'Left out: {{columns}}. To import training dates, add that accolade first.',
+  ignoredColumns:
+    'Columns left out: {{columns}}. To import training dates, add that accolade first.',
+  leaders_one: '{{count, number}} person will be a leader or admin, and can see the watchlist.',
+  leaders_other: '{{count, number}} people will be leaders or admins, and can see the watchlist.',
   addAccolade: 'Add an accolade',
   sheet: 'Sheet',
   dateOrder: 'Dates',

@@ -14,6 +14,7 @@ import type {
 import { AppText } from '../../components/AppText'
 import { ScrollScaffold } from '../../components/layouts/DetailScaffold'
 import { ListScaffold } from '../../components/layouts/ListScaffold'
+import { Notice } from '../../components/Notice'
 import { SegmentedControl } from '../../components/SegmentedControl'
 import { EmptyView, NoResultsView } from '../../components/states/EmptyView'
 import { getVisibleData } from '../../components/states/QueryView'
@@ -48,7 +49,8 @@ export function RosterPreview({ source, onBack, onImported }: RosterPreviewProps
   const [editedColumn, setEditedColumn] = useState<RosterColumnRead>()
   const query = useRosterPreview(source, options)
   const confirmation = useConfirmRoster(source)
-  const preview = getVisibleData(query)
+  // After a failed refetch, the cached rows may not be those that a confirmation would import.
+  const preview = query.error ? undefined : getVisibleData(query)
   const items = useMemo(() => preview && listItems(preview, tab, status), [preview, tab, status])
 
   // Back returns to the first step, which still holds any pasted rows.
@@ -76,6 +78,7 @@ export function RosterPreview({ source, onBack, onImported }: RosterPreviewProps
 
   function renderHeader(shownPreview: RosterPreviewRead) {
     const { rows, columns, questions } = shownPreview
+    const leaderCount = rows.filter((row) => row.status === 'new' && row.role !== 'member').length
     const editor = { preview: shownPreview, options, onChange: setOptions }
     return (
       <>
@@ -92,6 +95,9 @@ export function RosterPreview({ source, onBack, onImported }: RosterPreviewProps
             {questions.map((question) => (
               <QuestionCard key={JSON.stringify(question)} question={question} {...editor} />
             ))}
+            {leaderCount > 0 && (
+              <Notice tone="warning" message={t('rosterImport.leaders', { count: leaderCount })} />
+            )}
             <IgnoredColumnsNotice columns={columns} />
             <StatusFilter preview={shownPreview} value={status} onChange={setStatus} />
           </>
