@@ -1,5 +1,6 @@
 import type { PdfViewerProps } from '../../src/device/PdfViewer'
 
 export function FakePdfViewer({ uri }: PdfViewerProps) {
-  return <iframe title="PDF" src={uri} style={{ flex: 1, border: 0 }} />
+  const src = `${uri.split('#')[0]}#toolbar=0&view=FitH`
+  return <iframe title="PDF" src={src} style={{ flex: 1, border: 0 }} />
 }

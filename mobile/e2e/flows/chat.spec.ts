@@ -17,14 +17,12 @@ async function openMainCampus(phone: Phone): Promise<void> {
 
 /** The messages among `texts` as they appear from top to bottom, duplicates included. */
 async function listShownOrder(phone: Phone, texts: string[]): Promise<string[]> {
-  const rows = await phone
-    .findText(new RegExp(`^(${texts.join('|')})$`))
-    .evaluateAll((nodes) =>
-      nodes.map((node) => ({
-        text: node.textContent ?? '',
-        top: node.getBoundingClientRect().top,
-      })),
-    )
+  const rows = await phone.findText(new RegExp(`^(${texts.join('|')})$`)).evaluateAll((nodes) =>
+    nodes.map((node) => ({
+      text: node.textContent ?? '',
+      top: node.getBoundingClientRect().top,
+    })),
+  )
   return rows.sort((a, b) => a.top - b.top).map(({ text }) => text)
 }
 
@@ -151,4 +149,15 @@ test('older history pages in without moving what is on screen', async ({ signInA
   await scrollUpTo('Note 1')
   await maria.tap('Latest')
   await expect(maria.findText('Note 60')).toBeInViewport()
+})
+
+test('the newest message stays in view when the keyboard shrinks the screen', async ({
+  signInAs,
+}) => {
+  const maria = await signInAs('maria')
+  await openMainCampus(maria)
+
+  await maria.page.setViewportSize({ width: 390, height: 480 })
+
+  await expect(maria.findControl(/^You: Children’s wing/)).toBeInViewport({ ratio: 0.99 })
 })

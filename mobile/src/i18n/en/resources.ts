@@ -96,7 +96,7 @@ export const resources = {
   title: 'Title',
   trained: 'Trained',
   trainedCount: 'you’re trained on {{count}}',
-  trainedOn: 'You trained on this {{date}}',
+  trainedOn: 'Trained {{date}}',
   trainingSummary: '{{trained}} of {{total}} trained',
   trainingTitle: 'Who’s trained',
   undo: 'Undo',

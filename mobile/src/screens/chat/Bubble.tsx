@@ -74,6 +74,7 @@ export function Bubble({ isOwn, senderName, body, photo, onOpenActions, ...props
         >
           <RemoteImage
             path={photo.path}
+            accessibilityLabel={t('photos.photo')}
             cachePolicy="memory-disk"
             style={StyleSheet.absoluteFill}
           />

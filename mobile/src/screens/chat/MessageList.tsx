@@ -45,6 +45,13 @@ export function MessageList({ rows, hasOlderMessages, sendCount, ...props }: Mes
     setLastSeenRowId((rowId) => (isAtEnd ? undefined : (rowId ?? lastRowId)))
   }
 
+  /** The keyboard and a growing composer shrink the list without rendering it again. */
+  function keepEndInView(): void {
+    if (!lastSeenRowId) {
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false })
+    }
+  }
+
   function loadOlderPage(): void {
     if (hasOlderMessages && !loadOlder.isPending) {
       loadOlder.mutate()
@@ -52,16 +59,18 @@ export function MessageList({ rows, hasOlderMessages, sendCount, ...props }: Mes
   }
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={keepEndInView}>
       <FlashList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.id}
+        getItemType={(row) => typeof row.content}
         renderItem={({ item }) => <MessageRow {...item} handlers={props.handlers} />}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
-          animateAutoScrollToBottom: !isMotionReduced,
+          // A message that arrives during an animation would find the list away from its end.
+          animateAutoScrollToBottom: false,
         }}
         onStartReached={loadOlderPage}
         onStartReachedThreshold={1}

@@ -10,19 +10,20 @@ import type { MessageHandlers } from './useMessageOverlays'
 
 export const MessageRow = memo(function MessageRow({
   content,
-  dayLabel,
   isFirstUnread,
-  showsSenderName,
+  showsSenderName = false,
   handlers,
 }: MessageRowData & { handlers: MessageHandlers }) {
   const { t } = useTranslation()
+  if (typeof content === 'string') {
+    return (
+      <AppText role="heading" variant="secondary" className="pb-2.5 pt-2 text-center">
+        {content}
+      </AppText>
+    )
+  }
   return (
     <View className="gap-2.5 px-4 pb-2.5">
-      {dayLabel && (
-        <AppText role="heading" variant="secondary" className="pt-2 text-center">
-          {dayLabel}
-        </AppText>
-      )}
       {isFirstUnread && (
         <View className="flex-row items-center gap-2.5">
           <View className="h-px flex-1 bg-link opacity-50" />

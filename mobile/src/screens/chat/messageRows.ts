@@ -7,10 +7,10 @@ import { formatMessageDay } from './chatTime'
 /** Each field is a primitive or a cached object, so an unchanged row has equal props. */
 export interface MessageRowData {
   id: string
-  content: MessageRead | PendingEntry
-  dayLabel: string | null
-  isFirstUnread: boolean
-  showsSenderName: boolean
+  /** A string is a day separator: as a row of its own, it changes no other row's height. */
+  content: MessageRead | PendingEntry | string
+  isFirstUnread?: boolean
+  showsSenderName?: boolean
 }
 
 export interface RowContext {
@@ -29,33 +29,37 @@ export function buildMessageRows(
   context: RowContext,
 ): MessageRowData[] {
   const firstUnread = messages.find((message) => wasUnreadOnOpening(message, context))
-  const sentRows = messages.map((message, index) => {
-    const previous: MessageRead | undefined = messages[index - 1]
-    const startsDay = !previous || !isSameDay(previous.sentAt, message.sentAt)
-    const isFirstUnread = message === firstUnread
-    const continuesRun = previous?.sender.id === message.sender.id && previous.status === 'visible'
-    return {
+  const rows: MessageRowData[] = []
+  let previousTime = 0
+
+  function separateDays(time: number, nextRowId: string): void {
+    if (!isSameDay(previousTime, time)) {
+      rows.push({ id: `day:${nextRowId}`, content: formatMessageDay(time) })
+    }
+    previousTime = time
+  }
+
+  for (const message of messages) {
+    const sentTime = Date.parse(message.sentAt)
+    // Whether the oldest loaded message starts its day is unknown until the page before it loads.
+    if (rows.length === 0 && message.sequence > 1) {
+      previousTime = sentTime
+    }
+    separateDays(sentTime, message.id)
+    rows.push({
       id: message.id,
       content: message,
-      dayLabel: startsDay ? formatMessageDay(message.sentAt) : null,
-      isFirstUnread,
-      showsSenderName: !context.isDirect && (startsDay || isFirstUnread || !continuesRun),
-    }
-  })
+      isFirstUnread: message === firstUnread,
+      showsSenderName: !context.isDirect,
+    })
+  }
 
   const sentIds = new Set(messages.map(({ id }) => id))
-  const now = Date.now()
-  const hasMessageToday = isSameDay(messages.at(-1)?.sentAt ?? 0, now)
-  const pendingRows = pendingEntries
-    .filter(({ id }) => !sentIds.has(id))
-    .map((entry, index) => ({
-      id: entry.id,
-      content: entry,
-      dayLabel: index === 0 && !hasMessageToday ? formatMessageDay(now) : null,
-      isFirstUnread: false,
-      showsSenderName: false,
-    }))
-  return [...sentRows, ...pendingRows]
+  for (const entry of pendingEntries.filter(({ id }) => !sentIds.has(id))) {
+    separateDays(Date.now(), entry.id)
+    rows.push({ id: entry.id, content: entry })
+  }
+  return rows
 }
 
 function wasUnreadOnOpening(message: MessageRead, context: RowContext): boolean {
