@@ -1,4 +1,5 @@
 import { isAxiosError } from 'axios'
+import { AppState } from 'react-native'
 
 import { getErrorCode } from '../api/errors'
 import { httpClient } from '../api/httpClient'
@@ -26,10 +27,17 @@ export function watchSession(session: SessionService): () => void {
   }
   synchronizeSession()
   const stopReconnectListener = subscribeToReconnect(synchronizeSession)
+  // A user without a church has no socket to tell them that they were reactivated.
+  const appStateListener = AppState.addEventListener('change', (state) => {
+    if (state === 'active') {
+      synchronizeSession()
+    }
+  })
 
   return () => {
     httpClient.interceptors.response.eject(interceptorId)
     stopReconnectListener()
+    appStateListener.remove()
   }
 }
 
