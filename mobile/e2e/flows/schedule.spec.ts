@@ -25,6 +25,19 @@ async function openListedEvent(phone: Phone, index = 0): Promise<void> {
     .click()
 }
 
+/** Waits for a save of the query cache that follows the response to `path`. */
+async function waitUntilCached(phone: Phone, path: string): Promise<void> {
+  await phone.page.waitForFunction(
+    (suffix) => performance.getEntriesByType('resource').some(({ name }) => name.endsWith(suffix)),
+    path,
+  )
+  await phone.tap('Schedule')
+  // The saved cache is encrypted, so the test removes it, and loads a month to cause a new save.
+  await phone.page.evaluate(() => localStorage.removeItem('cache:queries'))
+  await phone.tap('Previous month')
+  await phone.page.waitForFunction(() => 'cache:queries' in localStorage)
+}
+
 async function listEvents(phone: Phone): Promise<EventSummaryRead[]> {
   return (await requestJson(phone, 'GET', '/events')).items
 }
@@ -152,17 +165,17 @@ test('a rotation leaves a turn on away dates open, as its preview says', async (
   expect(names).toEqual([['Jon Tate'], [], ['Jon Tate']])
 })
 
-test('an own shift that was never opened is readable offline', async ({ signInAs }) => {
+test('an own shift that was never opened is readable offline after a restart', async ({
+  signInAs,
+}) => {
   const leader = await signInAs('omar', EMPTY_CHURCH)
   const event = await createEvent(leader)
   await assignMember(leader, event.shifts[0].id, 'Maria Bell')
   const member = await signInAs('maria')
-  await member.page.waitForFunction(
-    (path) => performance.getEntriesByType('resource').some(({ name }) => name.endsWith(path)),
-    `/events/${event.id}`,
-  )
+  await waitUntilCached(member, `/events/${event.id}`)
 
   await member.setConnected(false)
+  await member.restart()
   await member.expectText(/You’re offline/)
   await member.tap(/Medical Sun 9:00 AM/)
 

@@ -28,15 +28,17 @@ export function EventSummaryCard({ event }: { event: EventSummaryRead }) {
           <AppText variant="rowTitle" className="shrink grow">
             {event.title}
           </AppText>
-          {myState === 'assigned' && (
-            <Badge label={t('schedule.ownStates.assigned')} tone="info" icon="star" />
-          )}
-          {myState === 'accepted' && (
-            <Badge label={t('schedule.ownStates.accepted')} tone="success" icon="star" />
-          )}
-          {openCount > 0 && (
-            <Badge label={t('schedule.slots.open', { count: openCount })} tone="warning" />
-          )}
+          <View className="max-w-full flex-row flex-wrap gap-1.5">
+            {myState === 'assigned' && (
+              <Badge label={t('schedule.ownStates.assigned')} tone="info" icon="star" />
+            )}
+            {myState === 'accepted' && (
+              <Badge label={t('schedule.ownStates.accepted')} tone="success" icon="star" />
+            )}
+            {openCount > 0 && (
+              <Badge label={t('schedule.slots.open', { count: openCount })} tone="warning" />
+            )}
+          </View>
         </View>
         <AppText variant="secondary">
           {joinDetails(

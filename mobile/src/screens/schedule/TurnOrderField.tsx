@@ -36,14 +36,14 @@ export function TurnOrderField<Values extends FieldValues>({
   return (
     <Field label={label} error={error?.message} focusRef={ref}>
       {people.map((person, index) => (
-        <View key={person.id} className="flex-row items-center gap-2.5">
+        <View key={person.id} className="flex-row flex-wrap items-center gap-x-2.5">
           <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-info-fill">
             <AppText variant="label" color="info">
               {index + 1}
             </AppText>
           </View>
-          <AppText className="flex-1">{person.name}</AppText>
-          <View className="-mr-2 flex-row">
+          <AppText className="min-w-24 flex-1">{person.name}</AppText>
+          <View className="-mr-2 ml-auto flex-row">
             <IconButton
               icon="arrow-up"
               variant="plain"
