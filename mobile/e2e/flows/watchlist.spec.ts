@@ -85,6 +85,15 @@ test('a linked report names its subject only behind the unlock', async ({ signIn
   await phone.expectText('The watchlist is locked')
 })
 
+test('a leader links a subject from the report form', async ({ signInAs }) => {
+  const phone = await signInAs('omar')
+
+  await phone.tap('New report', /^Link to watchlist/, /^Gray hoodie/)
+
+  await phone.expectText('Unlock to see or change it.')
+  await expect(phone.page.getByText(ALIAS)).toHaveCount(0)
+})
+
 test('going offline hides a form and keeps its text', async ({ signInAs }) => {
   const phone = await signInAs('omar', { withContent: false })
   await phone.tap('More', /^Watchlist/, 'Add entry')

@@ -21,7 +21,7 @@ export const watchlist = {
   riskLevels: { low: 'Low', medium: 'Medium', high: 'High' },
   riskBadges: { low: 'Low risk', medium: 'Medium risk', high: 'High risk' },
   updated: 'Updated {{date}}',
-  auditNote: 'For leaders only. Every view and change is recorded.',
+  auditNote: 'Leaders only. Every view is recorded.',
   add: 'Add entry',
   empty: {
     active: {
