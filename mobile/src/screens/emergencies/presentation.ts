@@ -7,7 +7,7 @@ import { joinDetails } from '../../utils/text'
 
 export const EMERGENCY_ICONS: Record<EmergencyType, IconName> = {
   medical: 'medkit',
-  missing_child: 'search',
+  missing_child: 'body',
   disturbance: 'megaphone',
   fire: 'flame',
   other: 'alert-circle',
