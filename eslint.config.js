@@ -5,16 +5,23 @@ const { defineConfig, globalIgnores } = require('eslint/config')
 const LARGE_ENTRY_POINTS = ['date-fns', '@expo/vector-icons', '@expo-google-fonts/inter'].map(
   (name) => ({ name, message: 'Import the one module that you need.' }),
 )
+const RAW_LIST = {
+  name: '@shopify/flash-list',
+  allowTypeImports: true,
+  message: 'Use VirtualList.',
+}
 const DEV_CODE = { regex: '/(dev|tests|e2e)/', message: 'Production code cannot import this.' }
 const SERVER_ACCESS = {
   regex: '(sdk|react-query|client)\\.gen$|/generated$|^axios$',
   allowTypeImports: true,
   message: 'Reach the server through a hook.',
 }
-const SCROLLING = [
-  { name: 'react-native', importNames: ['ScrollView', 'FlatList', 'RefreshControl'] },
-  { name: '@shopify/flash-list' },
-].map((path) => ({ ...path, message: 'A layout owns scrolling and refresh.' }))
+const SCROLLING = {
+  name: 'react-native',
+  importNames: ['ScrollView', 'FlatList', 'RefreshControl'],
+  message: 'A layout owns scrolling and refresh.',
+}
+const OWN_LIST = { regex: '/VirtualList$', message: SCROLLING.message }
 
 function forbidLayers(...layers) {
   return {
@@ -48,8 +55,12 @@ module.exports = defineConfig([
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports(['mobile/index.ts', 'mobile/src/**'], []),
-  restrictImports(['mobile/src/screens/**'], [SERVER_ACCESS]),
-  restrictImports(['mobile/src/screens/**/*Screen.tsx'], [SERVER_ACCESS], SCROLLING),
+  restrictImports(['mobile/src/screens/**'], [SERVER_ACCESS], [RAW_LIST]),
+  restrictImports(
+    ['mobile/src/screens/**/*Screen.tsx'],
+    [SERVER_ACCESS, OWN_LIST],
+    [RAW_LIST, SCROLLING],
+  ),
   restrictImports(
     ['mobile/src/components/**'],
     [SERVER_ACCESS, forbidLayers('screens', 'hooks', 'services')],

@@ -12,8 +12,11 @@ type Person = Pick<PersonRead, 'name' | 'photoUrl'>
 const MAX_STACK_SIZE = 5
 
 function pickColor(name: string): string {
-  const sum = Array.from(name).reduce((total, character) => total + character.charCodeAt(0), 0)
-  return AVATAR_COLORS[sum % AVATAR_COLORS.length]
+  const hash = Array.from(name).reduce(
+    (total, character) => (total * 31 + character.charCodeAt(0)) % 1009,
+    0,
+  )
+  return AVATAR_COLORS[hash % AVATAR_COLORS.length]
 }
 
 export function Avatar({ person, size = 44 }: { person: Person; size?: number }) {

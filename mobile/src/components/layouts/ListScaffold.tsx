@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View } from 'react-native'
@@ -9,6 +8,7 @@ import { SectionHeader } from '../Section'
 import { getVisibleData, type QueryState, QueryView } from '../states/QueryView'
 import { ScreenFrame, type ScreenFrameProps, useContentPadding } from './ScreenFrame'
 import { useRefreshControl } from './useRefreshControl'
+import { VirtualList } from './VirtualList'
 
 /** A plain query of a list, or an infinite query with `buildPagingOptions`. */
 export interface ListQueryState<Item> extends QueryState<Item[]> {
@@ -62,14 +62,12 @@ export function ListScaffold<Item extends { id: string }>({
 
   return (
     <ScreenFrame {...frame}>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={renderRow}
         onEndReached={fetchNextPage}
         refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
         ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
         ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}

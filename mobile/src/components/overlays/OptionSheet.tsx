@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
@@ -6,6 +5,7 @@ import { Pressable, View } from 'react-native'
 import { includesSearch } from '../../utils/text'
 import { AppText } from '../AppText'
 import { Icon } from '../Icon'
+import { VirtualList } from '../layouts/VirtualList'
 import { ListRow } from '../ListRow'
 import { SearchField } from '../SearchField'
 import { Sheet } from './Sheet'
@@ -73,13 +73,11 @@ export function OptionSheet<Value>({
       onClose={closeSheet}
       header={<SearchField label={t('common.search')} value={search} onChangeText={setSearch} />}
     >
-      <FlashList
+      <VirtualList
         data={options.filter(({ label, description = '' }) =>
           includesSearch(`${label} ${description}`, search),
         )}
         renderItem={({ item }) => renderOption(item)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <AppText color="secondary" className="p-6 text-center">
             {t('states.noResultsTitle')}

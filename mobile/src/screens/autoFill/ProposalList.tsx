@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list'
 import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { AutoFillProposalRead } from '../../api/generated/types.gen'
 import { useContentPadding } from '../../components/layouts/ScreenFrame'
+import { VirtualList } from '../../components/layouts/VirtualList'
 import { SegmentedControl } from '../../components/SegmentedControl'
 import { EmptyView } from '../../components/states/EmptyView'
 import {
@@ -59,7 +59,6 @@ export function ProposalList({ proposal, shifts, summary, onSelectSlot }: Propos
           )}
         </View>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}
       ListHeaderComponent={
         <View className="gap-3 pb-3">

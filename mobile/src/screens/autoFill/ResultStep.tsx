@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -11,6 +10,7 @@ import type {
 } from '../../api/generated/types.gen'
 import { Button } from '../../components/Button'
 import { ScreenFrame, useContentPadding } from '../../components/layouts/ScreenFrame'
+import { VirtualList } from '../../components/layouts/VirtualList'
 import { SectionHeader } from '../../components/Section'
 import { EmptyView } from '../../components/states/EmptyView'
 import { usePublishAutoFill } from '../../hooks/autoFill'
@@ -52,7 +52,7 @@ export function ResultStep({ proposal, initialResult }: ResultStepProps) {
       title={t('autoFill.title')}
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
     >
-      <FlashList
+      <VirtualList
         data={skipped}
         keyExtractor={({ shiftId, person }) => `${shiftId}:${person.id}`}
         renderItem={({ item }) => (
@@ -64,7 +64,6 @@ export function ResultStep({ proposal, initialResult }: ResultStepProps) {
             onOverride={() => overrideAssignment(item)}
           />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
         ListHeaderComponent={
           <View className="gap-3 pb-2.5">

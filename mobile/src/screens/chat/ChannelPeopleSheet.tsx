@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { AppText } from '../../components/AppText'
 import { Avatar } from '../../components/Avatar'
+import { VirtualList } from '../../components/layouts/VirtualList'
 import { OptionRow } from '../../components/overlays/OptionSheet'
 import { Sheet } from '../../components/overlays/Sheet'
 import { SearchField } from '../../components/SearchField'
@@ -46,13 +46,11 @@ export function ChannelPeopleSheet({
         <SearchField label={t('chat.searchPeople')} value={search} onChangeText={setSearch} />
       }
     >
-      <FlashList
+      <VirtualList
         data={query.data?.filter(
           ({ id, name }) => !excludedIds.includes(id) && includesSearch(name, search),
         )}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <OptionRow
             role="checkbox"

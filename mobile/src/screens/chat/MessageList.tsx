@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { type FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, type NativeScrollEvent, View } from 'react-native'
@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated'
 
 import { AppText } from '../../components/AppText'
 import { Button } from '../../components/Button'
+import { VirtualList } from '../../components/layouts/VirtualList'
 import { useLoadOlderMessages } from '../../hooks/chat/messages'
 import { useTheme } from '../../theme/useTheme'
 import { MessageRow } from './MessageRow'
@@ -60,7 +61,7 @@ export function MessageList({ rows, hasOlderMessages, sendCount, ...props }: Mes
 
   return (
     <View className="flex-1" onLayout={keepEndInView}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.id}

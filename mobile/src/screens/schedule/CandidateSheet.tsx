@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { t } from 'i18next'
 import { useState } from 'react'
 import { View } from 'react-native'
@@ -6,6 +5,7 @@ import { View } from 'react-native'
 import type { CandidateRead, ShiftCandidatesRead } from '../../api/generated/types.gen'
 import { AppText } from '../../components/AppText'
 import { Divider } from '../../components/Card'
+import { VirtualList } from '../../components/layouts/VirtualList'
 import { Sheet } from '../../components/overlays/Sheet'
 import { SearchField } from '../../components/SearchField'
 import { SectionHeader } from '../../components/Section'
@@ -88,12 +88,10 @@ export function CandidateSheet({
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={candidates}
         keyExtractor={(candidate) => candidate.id}
         renderItem={renderCandidate}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <View className="p-4">
             <QueryView query={query}>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, Pressable, View } from 'react-native'
 
@@ -8,6 +7,7 @@ import { Badge } from '../../../components/Badge'
 import { Button } from '../../../components/Button'
 import { useBottomInset } from '../../../components/layouts/ScreenFrame'
 import { useRefreshControl } from '../../../components/layouts/useRefreshControl'
+import { VirtualList } from '../../../components/layouts/VirtualList'
 import type { ColumnPaging } from '../../../hooks/tasks/board'
 import { GUTTER } from '../../../theme/tokens'
 import { useTheme } from '../../../theme/useTheme'
@@ -58,7 +58,7 @@ export function BoardColumn({ column, columnIndex, drag, viewport, ...props }: B
           viewport.setListBounds(layout.y, layout.height - bottomInset)
         }
       >
-        <FlashList
+        <VirtualList
           ref={(list) => viewport.setList(columnIndex, list)}
           data={column.items}
           extraData={drag}
@@ -70,7 +70,6 @@ export function BoardColumn({ column, columnIndex, drag, viewport, ...props }: B
           refreshControl={refreshControl}
           scrollEnabled={!drag}
           showsVerticalScrollIndicator={false}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: bottomInset + GUTTER + (drag?.height ?? 0) }}
           ListEmptyComponent={
             isReceiving ? null : (
