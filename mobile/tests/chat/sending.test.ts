@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native'
 
+import type { FakeState } from '../../dev/fakes'
 import { emitClientEvent } from '../../src/api/socket'
 import type { AppServices } from '../../src/services/appServices'
 import {
@@ -28,7 +29,11 @@ async function launchConnected(server: FakeChatServer, state = {}): Promise<AppS
   return services
 }
 
-async function restartAndReconnect(previous: AppServices, server: FakeChatServer, state: {}) {
+async function restartAndReconnect(
+  previous: AppServices,
+  server: FakeChatServer,
+  state: FakeState,
+) {
   await waitFor(() => expect(listEntries(previous)[0].errorCode).toBe('unreachable'))
   previous.outbox.unload()
   const services = await launchServices(state)
