@@ -28,7 +28,10 @@ export function buildMessageRows(
   pendingEntries: PendingEntry[],
   context: RowContext,
 ): MessageRowData[] {
-  const firstUnread = messages.find((message) => wasUnreadOnOpening(message, context))
+  // Otherwise the first unread message may be on an older page.
+  const isUnreadStartLoaded = (messages.at(0)?.sequence ?? 1) <= context.lastReadSequence + 1
+  const firstUnread =
+    isUnreadStartLoaded && messages.find((message) => wasUnreadOnOpening(message, context))
   const rows: MessageRowData[] = []
   let previousTime = 0
 
