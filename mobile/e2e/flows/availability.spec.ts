@@ -36,7 +36,7 @@ test('serving weeks and a monthly limit reach the picker', async ({ signInAs }) 
   await createEvent(leader)
 
   await member.tap('More', /^My availability/, /^Weeks of the month/)
-  await member.tap('1st week', '2nd week', 'Limit my shifts', /^Decrease/, 'Save')
+  await member.tap('1st', '2nd', 'Limit my shifts', /^Decrease/, 'Save')
 
   await member.expectText('3rd, 4th, 5th')
   await member.expectText('At most 3 shifts a month')

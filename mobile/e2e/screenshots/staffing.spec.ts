@@ -20,7 +20,7 @@ test('accolades', async ({ signInAs }) => {
   await captureScreen(phone, 'accolade-form-invalid')
 
   await phone.tap('Back', 'Discard changes', 'Back')
-  await phone.type('Search members', 'Omar')
+  await phone.type('Search by name or e-mail', 'Omar')
   await phone.tap(/Omar Reyes/)
   await phone.expectText(/^Expired /)
   await captureScreen(phone, 'accolades-of-member')
@@ -37,7 +37,7 @@ test('availability and cover requests', async ({ signInAs }) => {
   await phone.expectText('Every week')
   await captureScreen(phone, 'availability-empty')
 
-  await phone.tap(/^Weeks of the month/, '4th week', 'Limit my shifts')
+  await phone.tap(/^Weeks of the month/, '4th', 'Limit my shifts')
   await captureScreen(phone, 'availability-preference')
 
   await phone.tap('Save', /^Add my shifts/)
@@ -62,7 +62,7 @@ test('availability and cover requests', async ({ signInAs }) => {
   await captureScreen(phone, 'cover-form')
 
   await phone.tap('Ask my teammates')
-  await phone.expectText('Cover request sent')
+  await phone.expectText('You asked for cover')
   await captureScreen(phone, 'cover-asked')
 
   await leader.findControl(/^I’ll cover it/).scrollIntoViewIfNeeded()

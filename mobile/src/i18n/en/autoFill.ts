@@ -44,6 +44,7 @@ export const autoFill = {
     totalCount: '{{count}} in all',
     loadLabel: 'Share of shifts for {{name}}',
     otherCampus: 'Other campus',
+    invitedName: '{{name}} (invited)',
     notJoined: 'Not joined yet',
     discardTitle: 'Discard this proposal?',
     discardMessage:
@@ -69,7 +70,7 @@ export const autoFill = {
     title_zero: 'Nothing was published',
     title_one: '1 assignment published',
     title_other: '{{count, number}} assignments published',
-    message: 'Their answers will show on the schedule.',
+    message: 'You’ll see each answer on the schedule.',
     skippedMessage_one: 'One didn’t pass the last check, so it wasn’t assigned.',
     skippedMessage_other: '{{count}} didn’t pass the last check, so they weren’t assigned.',
     skippedTitle: 'Not assigned',

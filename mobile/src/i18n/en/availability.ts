@@ -17,7 +17,6 @@ export const availability = {
     conflict_one: 'You still have a shift then. Open it to ask for cover or decline.',
     conflict_other:
       'You still have {{count}} shifts then. Open each one to ask for cover or decline.',
-    saved: 'Away dates saved',
     removeLabel: 'Remove {{dates}}',
     removeTitle: 'Remove {{dates}}?',
     removeMessage: 'You can be asked to serve on these dates again.',
@@ -31,7 +30,6 @@ export const availability = {
     week_ordinal_two: '{{count}}nd',
     week_ordinal_few: '{{count}}rd',
     week_ordinal_other: '{{count}}th',
-    weekLabel: '{{week}} week',
     everyWeek: 'Every week',
     maximum: 'Monthly limit',
     hasMaximum: 'Limit my shifts',

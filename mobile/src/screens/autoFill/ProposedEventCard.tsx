@@ -62,7 +62,9 @@ function ShiftSlots({ shift, onSelectSlot }: SlotSelectionProps & { shift: Draft
             <View className="min-h-10 flex-row items-center gap-1.5 rounded-full bg-neutral-fill pl-1.5 pr-2.5">
               <Avatar person={person} size={28} />
               <AppText variant="label" className="shrink">
-                {person.name}
+                {person.hasJoined
+                  ? person.name
+                  : t('autoFill.proposal.invitedName', { name: person.name })}
               </AppText>
               <Icon
                 name={person.override ? 'warning' : 'chevron-down'}

@@ -65,10 +65,7 @@ function PreferenceForm({ availability }: { availability: AvailabilityRead }) {
           isMultiple
           label={t('availability.preference.weeks')}
           hint={t('availability.preference.weeksHint')}
-          options={WEEKS.map((week) => ({
-            value: week,
-            label: t('availability.preference.weekLabel', { week: formatWeek(week) }),
-          }))}
+          options={WEEKS.map((week) => ({ value: week, label: formatWeek(week) }))}
         />
       </Card>
       <Card isFlush>

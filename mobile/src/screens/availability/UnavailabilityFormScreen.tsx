@@ -8,7 +8,6 @@ import { Notice } from '../../components/Notice'
 import { useCreateUnavailability } from '../../hooks/availability'
 import { useAppForm, useNewRecordId } from '../../hooks/useAppForm'
 import type { ScreenProps } from '../../navigation/types'
-import { showSuccessToast } from '../../utils/toasts'
 import { validateDateRange } from './dateRange'
 import { DateRangeFields } from './DateRangeFields'
 
@@ -21,7 +20,6 @@ export function UnavailabilityFormScreen({ navigation }: ScreenProps<'Unavailabi
 
   async function saveUnavailability(body: UnavailabilityCreate): Promise<void> {
     await createUnavailability.submit({ body })
-    showSuccessToast(t('availability.away.saved'))
     navigation.goBack()
   }
 

@@ -1,16 +1,16 @@
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo } from 'react-native'
 
 import type { ShiftRead, SubstitutionRequestCreate } from '../../api/generated/types.gen'
 import { zSubstitutionRequestCreate } from '../../api/generated/zod.gen'
 import { AppText } from '../../components/AppText'
+import { confirmDiscardChanges } from '../../components/forms/confirmDiscardChanges'
 import { SubmitButton } from '../../components/forms/SubmitButton'
 import { TextField } from '../../components/forms/TextField'
 import { Sheet } from '../../components/overlays/Sheet'
 import { useCreateSubstitutionRequest } from '../../hooks/substitutions'
 import { useAppForm, useNewRecordId } from '../../hooks/useAppForm'
-import { requestConfirmation } from '../../stores/confirmationStore'
-import { showSuccessToast } from '../../utils/toasts'
 
 interface RequestFormSheetProps {
   shift: ShiftRead
@@ -31,20 +31,11 @@ export function RequestFormSheet({ shift, onClose }: RequestFormSheetProps) {
   async function sendRequest(body: SubstitutionRequestCreate): Promise<void> {
     await createRequest.submit({ body })
     onClose()
-    showSuccessToast(t('substitutions.sent'))
+    AccessibilityInfo.announceForAccessibility(t('substitutions.sent'))
   }
 
   async function confirmClose(): Promise<void> {
-    const shouldClose =
-      !isDirty ||
-      (await requestConfirmation({
-        title: t('forms.discardTitle'),
-        message: t('forms.discardMessage'),
-        confirmLabel: t('forms.discard'),
-        cancelLabel: t('forms.keepEditing'),
-        isDestructive: true,
-      }))
-    if (shouldClose) {
+    if (!isDirty || (await confirmDiscardChanges())) {
       onClose()
     }
   }
