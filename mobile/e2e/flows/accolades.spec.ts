@@ -24,12 +24,12 @@ test('an expired accolade is renewed and then revoked', async ({ signInAs }) => 
   await admin.tap('Grant accolade')
   await admin.expectText(/^Expired /)
 
-  await admin.tap(/^CPR/, /^Renew/)
+  await admin.tap(/^CPR Earned/, /^Renew/)
   await admin.expectText('Renew CPR')
   await admin.tap('Renew')
   await admin.expectText(/^Valid until/)
 
-  await admin.tap(/^CPR/, 'Revoke')
+  await admin.tap(/^CPR Earned/, 'Revoke')
   await admin.expectText('Revoke CPR?')
   await admin.tap('Revoke')
   await admin.expectText('No accolades yet.')
