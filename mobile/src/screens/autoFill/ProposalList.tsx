@@ -46,7 +46,7 @@ export function ProposalList({ proposal, shifts, summary, onSelectSlot }: Propos
   const maxShiftCount = Math.max(1, ...itemsByView.people.map(getShiftCount))
 
   return (
-    <FlashList<DraftEvent | DraftLoad>
+    <VirtualList<DraftEvent | DraftLoad>
       data={itemsByView[view]}
       keyExtractor={(item) => item.id}
       getItemType={(item) => ('person' in item ? 'load' : 'event')}
