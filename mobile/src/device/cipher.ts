@@ -7,6 +7,9 @@ export interface Cipher {
   decrypt(ciphertext: string, key: string): Promise<string>
 }
 
+// The default IV of 12 bytes, which is a whole number of base64 characters.
+const IV_BASE64_LENGTH = 16
+
 export const aesCipher: Cipher = {
   async generateKey() {
     return (await AESEncryptionKey.generate()).encoded('base64')
@@ -19,7 +22,11 @@ export const aesCipher: Cipher = {
   },
 
   async decrypt(ciphertext, key) {
-    const sealed = AESSealedData.fromCombined(ciphertext)
+    // On Android `fromCombined` accepts only bytes, although its type allows base64.
+    const sealed = AESSealedData.fromParts(
+      ciphertext.slice(0, IV_BASE64_LENGTH),
+      ciphertext.slice(IV_BASE64_LENGTH),
+    )
     const bytes = await aesDecryptAsync(sealed, await AESEncryptionKey.import(key, 'base64'))
     return new TextDecoder().decode(bytes)
   },
