@@ -1,4 +1,4 @@
-import { type Query, QueryClient } from '@tanstack/react-query'
+import { onlineManager, type Query, QueryClient } from '@tanstack/react-query'
 
 import { getErrorCode, isTransientError } from '../api/errors'
 import type { Topic } from '../api/generated/types.gen'
@@ -35,7 +35,19 @@ export async function invalidateMatching(
     type: 'active',
     predicate: (query) => query.state.data === undefined && predicate(query),
   })
-  await queryClient.invalidateQueries({ predicate })
+  await waitWhileOnline(queryClient.invalidateQueries({ predicate }))
+}
+
+/** A refetch that loses the connection pauses until it returns, which no caller should wait for. */
+function waitWhileOnline(refetch: Promise<unknown>): Promise<void> {
+  return new Promise((resolve) => {
+    function stopWaiting(): void {
+      unsubscribe()
+      resolve()
+    }
+    const unsubscribe = onlineManager.subscribe((isOnline) => !isOnline && stopWaiting())
+    refetch.then(stopWaiting, stopWaiting)
+  })
 }
 
 /** Refetches the queries whose operation has one of `topics` among its OpenAPI tags. */
