@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import type { DeviceServices } from '../device/DeviceServices'
+import { createSerialQueue } from './serialQueue'
 
 /** Encrypted JSON values. Operations take effect in the order that they were called. */
 export interface StorageArea {
@@ -10,6 +11,8 @@ export interface StorageArea {
   write(key: string, value: unknown): Promise<void>
   remove(key: string): Promise<void>
   clear(): Promise<void>
+  /** While false, `write` stores nothing, so that work still in progress cannot undo a wipe. */
+  setWritable(isWritable: boolean): void
 }
 
 export interface EncryptedStorage {
@@ -20,14 +23,8 @@ export interface EncryptedStorage {
 }
 
 export function createEncryptedStorage({ cipher, secureStore }: DeviceServices): EncryptedStorage {
-  let lastOperation: Promise<unknown> = Promise.resolve()
+  const runInOrder = createSerialQueue()
   let encryptionKey: string | null = null
-
-  function runInOrder<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation)
-    lastOperation = result
-    return result
-  }
 
   async function loadEncryptionKey(): Promise<string> {
     encryptionKey ??= await secureStore.getSecret('storageKey')
@@ -44,11 +41,17 @@ export function createEncryptedStorage({ cipher, secureStore }: DeviceServices):
     return ciphertext && JSON.parse(await cipher.decrypt(ciphertext, await loadEncryptionKey()))
   }
 
+  async function writeValue(storageKey: string, value: unknown): Promise<void> {
+    const ciphertext = await cipher.encrypt(JSON.stringify(value), await loadEncryptionKey())
+    await AsyncStorage.setItem(storageKey, ciphertext)
+  }
+
   async function listKeys(prefix: string): Promise<string[]> {
     return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix))
   }
 
   function createArea(areaPrefix: string): StorageArea {
+    let isWritable = true
     return {
       read: (key) => runInOrder(() => readValue(areaPrefix + key)),
       readAll: <Value>(keyPrefix: string) =>
@@ -58,12 +61,12 @@ export function createEncryptedStorage({ cipher, secureStore }: DeviceServices):
           return values.filter((value) => value !== null)
         }),
       write: (key, value) =>
-        runInOrder(async () => {
-          const ciphertext = await cipher.encrypt(JSON.stringify(value), await loadEncryptionKey())
-          await AsyncStorage.setItem(areaPrefix + key, ciphertext)
-        }),
+        isWritable ? runInOrder(() => writeValue(areaPrefix + key, value)) : Promise.resolve(),
       remove: (key) => runInOrder(() => AsyncStorage.removeItem(areaPrefix + key)),
       clear: () => runInOrder(async () => AsyncStorage.multiRemove(await listKeys(areaPrefix))),
+      setWritable(value) {
+        isWritable = value
+      },
     }
   }
 

@@ -1,16 +1,24 @@
 import { getErrorCode, isTransientError } from '../api/errors'
 import { readAccount, signOut } from '../api/generated/sdk.gen'
 import type { AccountRead } from '../api/generated/types.gen'
+import { answerConfirmation } from '../stores/confirmationStore'
 import { useSessionStore } from '../stores/sessionStore'
 import type { AppServices } from './appServices'
 import { discardSecretsOfEarlierInstall, wipeCache, wipeUserData } from './localData'
 import { restoreQueries } from './queryPersistence'
+import { createSerialQueue } from './serialQueue'
 
 // In the durable area: it says whose unsent work the phone holds, even after the session expired.
 const ACCOUNT_KEY = 'account'
 
 /** The life of a sign-in, and what each change of it deletes from the phone. */
 export class SessionService {
+  // A change takes several storage operations, and must not interleave with another change.
+  private readonly runInOrder = createSerialQueue()
+  // Responses can arrive out of order. An account is adopted only if its sequence is the highest.
+  private lastIssuedSequence = 0
+  private lastAdoptedSequence = 0
+
   constructor(
     private readonly services: Pick<AppServices, 'device' | 'outbox' | 'queryClient' | 'storage'>,
   ) {}
@@ -33,32 +41,48 @@ export class SessionService {
   }
 
   async signIn(token: string): Promise<void> {
+    const { device, outbox, storage } = this.services
     const { data: account } = await readAccount({ auth: token })
-    await this.storeAccount(account)
-    await this.services.device.secureStore.setSecret('sessionToken', token)
-    await this.services.outbox.load()
-    useSessionStore.setState({ token, account, wasExpired: false })
+    await this.runInOrder(async () => {
+      // An unreadable account means a lost key, and then nothing that is stored can be read.
+      const previous = await storage.durable.read<AccountRead>(ACCOUNT_KEY).catch(() => null)
+      await this.wipeInaccessibleData(previous, account)
+      storage.cache.setWritable(true)
+      storage.durable.setWritable(true)
+      await storage.durable.write(ACCOUNT_KEY, account)
+      await device.secureStore.setSecret('sessionToken', token)
+      await outbox.load()
+      useSessionStore.setState({ token, account, wasExpired: false })
+      outbox.retryPending()
+    })
   }
 
   /** Works offline: the server learns of it from `revokeSignedOutToken`. */
   async signOut(): Promise<void> {
-    const { secureStore } = this.services.device
-    const { token } = useSessionStore.getState()
-    if (token) {
-      await secureStore.setSecret('signedOutToken', token)
-    }
-    await secureStore.deleteSecret('sessionToken')
-    useSessionStore.setState({ token: null, account: null, wasExpired: false })
-    await wipeUserData(this.services)
+    const { device, storage } = this.services
+    await this.runInOrder(async () => {
+      const { token } = useSessionStore.getState()
+      if (token) {
+        await device.secureStore.setSecret('signedOutToken', token)
+      }
+      await device.secureStore.deleteSecret('sessionToken')
+      this.endSession({ wasExpired: false })
+      storage.durable.setWritable(false)
+      await wipeUserData(this.services)
+    })
     void this.revokeSignedOutToken()
   }
 
   /** Handles a token that the server no longer accepts. Unsent work waits for the next sign-in. */
-  async expire(): Promise<void> {
-    useSessionStore.setState({ token: null, account: null, wasExpired: true })
-    this.services.outbox.unload()
-    await this.services.device.secureStore.deleteSecret('sessionToken')
-    await wipeCache(this.services)
+  expire(): Promise<void> {
+    const { token } = useSessionStore.getState()
+    return this.runInOrder(async () => {
+      if (isCurrentToken(token)) {
+        this.endSession({ wasExpired: true })
+        await this.services.device.secureStore.deleteSecret('sessionToken')
+        await wipeCache(this.services)
+      }
+    })
   }
 
   /** Reads the account from the server. Offline, the stored account stays in use. */
@@ -67,16 +91,19 @@ export class SessionService {
     if (!token) {
       return
     }
+    const sequence = ++this.lastIssuedSequence
     const { data: account } = await readAccount({ throwOnError: false })
-    if (account && useSessionStore.getState().token === token) {
-      await this.applyAccount(account)
+    if (account) {
+      await this.adoptAccount(account, token, sequence)
     }
   }
 
-  /** Adopts the account that a response carried. */
+  /** Adopts the account that a response carried, unless its user has since signed out. */
   async applyAccount(account: AccountRead): Promise<void> {
-    await this.storeAccount(account)
-    useSessionStore.setState({ account })
+    const { token, account: current } = useSessionStore.getState()
+    if (current?.id === account.id) {
+      await this.adoptAccount(account, token, ++this.lastIssuedSequence)
+    }
   }
 
   async revokeSignedOutToken(): Promise<void> {
@@ -95,23 +122,61 @@ export class SessionService {
     await secureStore.deleteSecret('signedOutToken')
   }
 
-  private async storeAccount(account: AccountRead): Promise<void> {
-    const { durable } = this.services.storage
-    // An unreadable account means a lost key, and then nothing that is stored can be read.
-    const previous = await durable.read<AccountRead>(ACCOUNT_KEY).catch(() => null)
-    if (!previous || getOwnerKey(previous) !== getOwnerKey(account)) {
+  private endSession({ wasExpired }: { wasExpired: boolean }): void {
+    const { outbox, queryClient, storage } = this.services
+    useSessionStore.setState({ token: null, account: null, wasExpired })
+    // The dialog is outside the navigator, and would stay over the sign-in screen.
+    answerConfirmation(false)
+    outbox.unload()
+    queryClient.clear()
+    storage.cache.setWritable(false)
+  }
+
+  private adoptAccount(
+    account: AccountRead,
+    token: string | null,
+    sequence: number,
+  ): Promise<void> {
+    const { outbox, storage } = this.services
+    return this.runInOrder(async () => {
+      if (!isCurrentToken(token) || sequence < this.lastAdoptedSequence) {
+        return
+      }
+      this.lastAdoptedSequence = sequence
+      const previous = useSessionStore.getState().account
+      await this.wipeInaccessibleData(previous, account)
+      if (!hasSameOwner(previous, account)) {
+        answerConfirmation(false)
+        await outbox.load()
+      }
+      useSessionStore.setState({ account })
+      await storage.durable.write(ACCOUNT_KEY, account)
+    })
+  }
+
+  private async wipeInaccessibleData(
+    previous: AccountRead | null,
+    account: AccountRead,
+  ): Promise<void> {
+    if (!hasSameOwner(previous, account)) {
       await wipeUserData(this.services)
-    } else if (getAccessKey(previous) !== getAccessKey(account)) {
+    } else if (!hasSameAccess(previous, account)) {
       await wipeCache(this.services)
     }
-    await durable.write(ACCOUNT_KEY, account)
   }
 }
 
-function getOwnerKey({ id, membership }: AccountRead): string {
-  return `${id} ${membership?.id}`
+function isCurrentToken(token: string | null): boolean {
+  return token !== null && token === useSessionStore.getState().token
 }
 
-function getAccessKey({ membership }: AccountRead): string {
-  return `${membership?.role} ${membership?.church.shareReportsTeamWide}`
+function hasSameOwner(previous: AccountRead | null, { id, membership }: AccountRead): boolean {
+  return previous?.id === id && previous.membership?.id === membership?.id
+}
+
+function hasSameAccess(previous: AccountRead | null, { membership }: AccountRead): boolean {
+  return (
+    previous?.membership?.role === membership?.role &&
+    previous?.membership?.church.shareReportsTeamWide === membership?.church.shareReportsTeamWide
+  )
 }

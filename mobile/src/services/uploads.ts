@@ -22,6 +22,9 @@ export async function uploadFile(fileStore: FileStore, upload: Upload): Promise<
   const abortRequest = () => controller.abort()
   let stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS)
   upload.signal?.addEventListener('abort', abortRequest)
+  if (upload.signal?.aborted) {
+    abortRequest()
+  }
   try {
     const { data } = await uploadMedia({
       query: { media_id: upload.mediaId, purpose: upload.purpose },

@@ -32,6 +32,7 @@ async function createOutbox({ blocksGroupWhenFailed = false } = {}) {
   const outbox = openOutbox()
   return {
     outbox,
+    storage: services.storage.durable,
     openOutbox,
     sent,
     failures,
@@ -124,4 +125,37 @@ test('an entry that is replaced while it is being sent is sent again', async () 
   release()
 
   await waitFor(() => expect(sent).toEqual(['He fel', 'He fell']))
+})
+
+test('an entry that is queued after unload waits behind the stored ones', async () => {
+  const { outbox, enqueueText, failures, sent } = await createOutbox()
+  failures.first = 'unreachable'
+  await enqueueText('first')
+  outbox.unload()
+  await enqueueText('late')
+  failures.first = undefined
+
+  await outbox.load()
+  outbox.retryPending()
+
+  await waitFor(() => expect(sent).toEqual(['first', 'late']))
+})
+
+test('an entry that cannot be stored is still sent', async () => {
+  const { storage, enqueueText, sent } = await createOutbox()
+  jest.spyOn(storage, 'write').mockRejectedValue(new Error('Disk full'))
+
+  await expect(enqueueText('report')).rejects.toThrow('Disk full')
+
+  await waitFor(() => expect(sent).toEqual(['report']))
+})
+
+test('an entry of an unknown kind holds up nothing', async () => {
+  const { outbox, enqueueText, sent } = await createOutbox()
+  const unknownOperation = { kind: 'unknown', blocksGroupWhenFailed: false, send: jest.fn() }
+  await outbox.enqueue(unknownOperation, { id: 'unknown', groupId: 'group', payload: null })
+
+  await enqueueText('next')
+
+  await waitFor(() => expect(sent).toEqual(['next']))
 })

@@ -3,7 +3,9 @@ import { waitFor } from '@testing-library/react-native'
 
 import type { FakeState } from '../../dev/fakes'
 import { listCampuses } from '../../src/api/generated/sdk.gen'
+import type { AccountRead } from '../../src/api/generated/types.gen'
 import { watchSession } from '../../src/services/sessionMonitor'
+import { requestConfirmation } from '../../src/stores/confirmationStore'
 import { useSessionStore } from '../../src/stores/sessionStore'
 import { buildAccount } from '../support/accounts'
 import { fakeServer, matchPath } from '../support/fakeServer'
@@ -23,6 +25,14 @@ async function launchWithStoredData(state: FakeState = {}) {
 
 function resetMemory(): void {
   useSessionStore.setState(useSessionStore.getInitialState())
+}
+
+/** Holds the next reply to `GET /me`. Returns a function that sends it. */
+function delayAccountReply(account: AccountRead): () => void {
+  let release = () => {}
+  const delay = new Promise<void>((resolve) => (release = resolve))
+  fakeServer.onGet(matchPath('/me')).replyOnce(() => delay.then(() => [200, account]))
+  return release
 }
 
 test('the app opens offline, still signed in', async () => {
@@ -121,4 +131,85 @@ test('a role change wipes only the cache', async () => {
   await session.applyAccount(buildAccount('member'))
 
   expect(await readStoredData()).toEqual([null, 'unsent'])
+})
+
+test('an account that is being stored does not undo an expiry', async () => {
+  const { session } = await launchWithStoredData()
+
+  await Promise.all([session.applyAccount(buildAccount('member')), session.expire()])
+
+  expect(useSessionStore.getState().account).toBeNull()
+})
+
+test('a response for the previous user does not replace the signed-in one', async () => {
+  const { services, session } = await launchWithStoredData()
+  await session.signOut()
+  await signIn(services, buildAccount('member', 'user-2'))
+
+  await session.applyAccount(buildAccount('leader'))
+
+  expect(useSessionStore.getState().account?.id).toBe('user-2')
+})
+
+test('a slow refresh does not undo joining a church', async () => {
+  const accountWithoutChurch = { ...buildAccount(), membership: null }
+  const { session } = await signIn(await launchServices(), accountWithoutChurch)
+  const sendReply = delayAccountReply(accountWithoutChurch)
+  const refresh = session.refreshAccount()
+  await session.applyAccount(buildAccount())
+
+  sendReply()
+  await refresh
+
+  expect(useSessionStore.getState().account?.membership).not.toBeNull()
+})
+
+test('a write that follows the sign-out is not stored', async () => {
+  const { session, storage, readStoredData } = await launchWithStoredData()
+  await session.signOut()
+
+  await storage.cache.write('schedule', 'late')
+  await storage.durable.write('draft', 'late')
+
+  expect(await readStoredData()).toEqual([null, null])
+})
+
+test('of the writes that follow an expiry, only unsent work is stored', async () => {
+  const { session, storage, readStoredData } = await launchWithStoredData()
+  await session.expire()
+
+  await storage.cache.write('schedule', 'late')
+  await storage.durable.write('draft', 'late')
+
+  expect(await readStoredData()).toEqual([null, 'late'])
+})
+
+test('the next sign-in can store data again', async () => {
+  const { services, session, storage, readStoredData } = await launchWithStoredData()
+  await session.signOut()
+  await signIn(services)
+
+  await storage.cache.write('schedule', 'new')
+  await storage.durable.write('draft', 'new')
+
+  expect(await readStoredData()).toEqual(['new', 'new'])
+})
+
+test('a storage read error during a refresh does not wipe unsent work', async () => {
+  const { session, storage, readStoredData } = await launchWithStoredData()
+  const read = jest.spyOn(storage.durable, 'read').mockRejectedValue(new Error('SQLITE_BUSY'))
+
+  await session.applyAccount(buildAccount('leader'))
+
+  read.mockRestore()
+  expect(await readStoredData()).toEqual(['cached', 'unsent'])
+})
+
+test('an expiry cancels an open confirmation', async () => {
+  const { session } = await launchWithStoredData()
+  const answer = requestConfirmation({ title: 'Archive?', message: '', confirmLabel: 'Archive' })
+
+  await session.expire()
+
+  expect(await answer).toBe(false)
 })

@@ -14,6 +14,8 @@ export class Outbox {
   readonly store = createStore<OutboxState>(() => ({ entries: [], progressById: {} }))
   private readonly attemptsByGroup = new Map<string, { id: string; controller: AbortController }>()
   private readonly waitingGroupIds = new Set<string>()
+  private isUnloaded = false
+  private lastSequence = 0
   private retryDelayMs = FIRST_RETRY_DELAY_MS
   private retryTimer: ReturnType<typeof setTimeout> | undefined
 
@@ -27,10 +29,13 @@ export class Outbox {
   async load(): Promise<void> {
     const entries = await this.storage.readAll<OutboxEntry>(KEY_PREFIX)
     this.store.setState({ entries: entries.sort((a, b) => a.sequence - b.sequence) })
+    this.lastSequence = Math.max(this.lastSequence, entries.at(-1)?.sequence ?? 0)
+    this.isUnloaded = false
   }
 
-  /** Stops sending and forgets the entries, which stay in storage. */
+  /** Stops sending until the next `load`, and forgets the entries, which stay in storage. */
   unload(): void {
+    this.isUnloaded = true
     this.attemptsByGroup.forEach(({ controller }) => controller.abort())
     this.store.setState({ entries: [], progressById: {} })
     this.retryPending()
@@ -45,9 +50,9 @@ export class Outbox {
     operation: OutboxOperation<Payload>,
     { id, groupId, payload }: Pick<OutboxEntry<Payload>, 'id' | 'groupId' | 'payload'>,
   ): Promise<void> {
-    const lastSequence = this.store.getState().entries.at(-1)?.sequence ?? 0
-    const sequence = this.findEntry(id)?.sequence ?? lastSequence + 1
+    const sequence = this.findEntry(id)?.sequence ?? ++this.lastSequence
     const { kind } = operation
+    // With a full disk the entry is only in memory, and sending it is the way to keep it.
     await this.saveEntry({
       id,
       kind,
@@ -56,23 +61,22 @@ export class Outbox {
       payload,
       status: 'pending',
       errorCode: null,
-    })
-    this.sendReadyEntries()
+    }).finally(() => this.sendReadyEntries())
   }
 
   /** Tries a failed or waiting entry again now. */
   async retry(id: string): Promise<void> {
     const entry = this.findEntry(id)
     if (entry) {
-      await this.saveEntry({ ...entry, status: 'pending', errorCode: null })
-      this.retryPending()
+      await this.saveEntry({ ...entry, status: 'pending', errorCode: null }).finally(() =>
+        this.retryPending(),
+      )
     }
   }
 
   async remove(id: string): Promise<void> {
     this.attemptsByGroup.forEach((attempt) => attempt.id === id && attempt.controller.abort())
-    await this.deleteEntry(id)
-    this.sendReadyEntries()
+    await this.deleteEntry(id).finally(() => this.sendReadyEntries())
   }
 
   /** Ends the backoff, for when the connection has returned. */
@@ -84,6 +88,9 @@ export class Outbox {
   }
 
   private sendReadyEntries(): void {
+    if (this.isUnloaded) {
+      return
+    }
     const blockedGroupIds = new Set([...this.attemptsByGroup.keys(), ...this.waitingGroupIds])
     for (const entry of this.store.getState().entries) {
       if (blockedGroupIds.has(entry.groupId)) {
@@ -92,7 +99,7 @@ export class Outbox {
       if (entry.status === 'pending') {
         void this.sendEntry(entry)
       }
-      if (entry.status === 'pending' || this.getOperation(entry).blocksGroupWhenFailed) {
+      if (entry.status === 'pending' || this.findOperation(entry)?.blocksGroupWhenFailed) {
         blockedGroupIds.add(entry.groupId)
       }
     }
@@ -136,10 +143,14 @@ export class Outbox {
     }
   }
 
-  private getOperation({ kind }: OutboxEntry): OutboxOperation<never> {
-    const operation = this.operations.find((candidate) => candidate.kind === kind)
+  private findOperation({ kind }: OutboxEntry): OutboxOperation<never> | undefined {
+    return this.operations.find((operation) => operation.kind === kind)
+  }
+
+  private getOperation(entry: OutboxEntry): OutboxOperation<never> {
+    const operation = this.findOperation(entry)
     if (!operation) {
-      throw new Error(`No outbox operation has kind "${kind}".`)
+      throw new Error(`No outbox operation has kind "${entry.kind}".`)
     }
     return operation
   }
