@@ -36,5 +36,3 @@ export const announcements = {
     unreadEmptyMessage: 'All the people you sent it to have opened it.',
   },
 }
-
-export const announcementsErrors = {}

@@ -11,5 +11,3 @@ export const exports = {
   privacy:
     'These files hold personal details, so keep them somewhere safe. Each export goes in the audit log. Drafts, chat and the watchlist are never exported.',
 }
-
-export const exportsErrors = {}

@@ -17,5 +17,3 @@ export const home = {
     hasPostedAnnouncement: { title: 'Welcome everyone', hint: 'Post your first announcement.' },
   },
 }
-
-export const homeErrors = {}

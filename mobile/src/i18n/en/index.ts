@@ -1,6 +1,6 @@
 import { accolades, accoladesErrors } from './accolades'
 import { alerts, alertsErrors } from './alerts'
-import { announcements, announcementsErrors } from './announcements'
+import { announcements } from './announcements'
 import { audit, auditErrors } from './audit'
 import { autoFill, autoFillErrors } from './autoFill'
 import { availability, availabilityErrors } from './availability'
@@ -8,16 +8,16 @@ import { campuses, campusesErrors } from './campuses'
 import { chat, chatErrors } from './chat'
 import { duty, dutyErrors } from './duty'
 import { emergencies, emergenciesErrors } from './emergencies'
-import { exports, exportsErrors } from './exports'
-import { home, homeErrors } from './home'
+import { exports } from './exports'
+import { home } from './home'
 import { incidents, incidentsErrors } from './incidents'
 import { members, membersErrors } from './members'
-import { offboarding, offboardingErrors } from './offboarding'
+import { offboarding } from './offboarding'
 import { operationsSummary, operationsSummaryErrors } from './operationsSummary'
 import { resources, resourcesErrors } from './resources'
 import { rosterImport, rosterImportErrors } from './rosterImport'
 import { schedule, scheduleErrors } from './schedule'
-import { settings, settingsErrors } from './settings'
+import { settings } from './settings'
 import { substitutions, substitutionsErrors } from './substitutions'
 import { tasks, tasksErrors } from './tasks'
 import { watchlist, watchlistErrors } from './watchlist'
@@ -62,7 +62,6 @@ export const en = {
     ...signInErrors,
     ...accoladesErrors,
     ...alertsErrors,
-    ...announcementsErrors,
     ...auditErrors,
     ...autoFillErrors,
     ...availabilityErrors,
@@ -70,16 +69,12 @@ export const en = {
     ...chatErrors,
     ...dutyErrors,
     ...emergenciesErrors,
-    ...exportsErrors,
-    ...homeErrors,
     ...incidentsErrors,
     ...membersErrors,
-    ...offboardingErrors,
     ...operationsSummaryErrors,
     ...resourcesErrors,
     ...rosterImportErrors,
     ...scheduleErrors,
-    ...settingsErrors,
     ...substitutionsErrors,
     ...tasksErrors,
     ...watchlistErrors,

@@ -58,5 +58,3 @@ export const offboarding = {
     done: 'Your account was deleted.',
   },
 }
-
-export const offboardingErrors = {}

@@ -102,5 +102,3 @@ export const settings = {
     auditLogHint: 'Who viewed or changed what',
   },
 }
-
-export const settingsErrors = {}
