@@ -51,6 +51,12 @@ async def emit_data_changed(session: Session, church_id: UUID, *topics: Topic) -
     await emit_to_members(session, event, col(Membership.church_id) == church_id)
 
 
+async def emit_own_data_changed(session: Session, membership_id: UUID, *topics: Topic) -> None:
+    """Make the open apps of one membership refetch `topics`."""
+    event = DataChanged(topics=list(topics))
+    await emit_to_members(session, event, col(Membership.id) == membership_id)
+
+
 async def emit_session_changed(session: Session, user_id: UUID) -> None:
     device_session_ids = await session.exec(
         select(DeviceSession.id).where(DeviceSession.user_id == user_id)

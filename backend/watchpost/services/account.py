@@ -7,12 +7,11 @@ from watchpost.models.audit import AuditAction, AuditLog
 from watchpost.models.media import MediaPurpose
 from watchpost.models.members import Membership, MembershipStatus
 from watchpost.models.users import User
-from watchpost.realtime.emit import emit_data_changed, emit_to_members
+from watchpost.realtime.emit import emit_data_changed, emit_own_data_changed
 from watchpost.schemas.account import AccountRead, AccountUpdate, OwnMembershipRead
 from watchpost.schemas.base import Topic
 from watchpost.schemas.churches import ChurchRead
 from watchpost.schemas.members import PersonRead
-from watchpost.schemas.realtime import DataChanged
 from watchpost.services.actor import Actor, Caller
 from watchpost.services.media import attach_media, detach_media, require_upload_permission
 from watchpost.services.people import build_person, load_campus_ids
@@ -49,11 +48,6 @@ async def remove_profile_photo(session: Session, actor: Actor) -> PersonRead:
     return await _replace_photo(session, actor, None)
 
 
-async def emit_own_data_changed(session: Session, actor: Actor, *topics: Topic) -> None:
-    """Make the actor's own open apps refetch `topics`."""
-    await emit_to_members(session, DataChanged(topics=list(topics)), col(Membership.id) == actor.id)
-
-
 async def _replace_photo(session: Session, actor: Actor, media_id: UUID | None) -> PersonRead:
     membership = await get_record(session, actor, Membership, actor.id, lock=True)
     if media_id != membership.photo_id:
@@ -67,7 +61,7 @@ async def _replace_photo(session: Session, actor: Actor, media_id: UUID | None) 
 
 
 async def _emit_profile_changed(session: Session, actor: Actor) -> None:
-    await emit_own_data_changed(session, actor, Topic.ACCOUNT)
+    await emit_own_data_changed(session, actor.id, Topic.ACCOUNT)
     await emit_data_changed(session, actor.church.id, Topic.MEMBERS)
 
 

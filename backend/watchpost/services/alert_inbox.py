@@ -1,10 +1,8 @@
 """A member's own alerts. Chat alerts are left out, because chat has its own unread counts."""
 
-from datetime import UTC, datetime, timedelta
-from typing import Annotated
+from datetime import timedelta
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import ColumnElement, func
 from sqlmodel import col, delete, or_, select, update
 
@@ -13,20 +11,15 @@ from watchpost.database import Session
 from watchpost.errors import NotFoundError
 from watchpost.models.alerts import IS_IN_INBOX, AlertRecord
 from watchpost.models.churches import AlertKind
+from watchpost.realtime.emit import emit_own_data_changed
 from watchpost.schemas.alerts import AlertRead, UnreadAlertCountRead
-from watchpost.schemas.base import MAXIMUM_YEAR, MINIMUM_YEAR, Page, Topic
-from watchpost.services.account import emit_own_data_changed
+from watchpost.schemas.base import Page, Topic
 from watchpost.services.actor import Actor
-from watchpost.services.pagination import Ordering, PageRequest, fetch_page
+from watchpost.services.pagination import CREATION_KEY_ADAPTER, Ordering, PageRequest, fetch_page
 
 ALERT_RETENTION = timedelta(days=90)
 CHAT_ALERT_RETENTION = timedelta(days=1)
 
-_CursorTime = Annotated[
-    AwareDatetime,
-    Field(gt=datetime(MINIMUM_YEAR, 1, 1, tzinfo=UTC), lt=datetime(MAXIMUM_YEAR, 1, 1, tzinfo=UTC)),
-]
-CREATION_KEY_ADAPTER = TypeAdapter(tuple[_CursorTime, UUID])
 NEWEST_FIRST = Ordering(
     [col(AlertRecord.created_at), col(AlertRecord.id)], CREATION_KEY_ADAPTER, is_descending=True
 )
@@ -74,7 +67,7 @@ async def mark_alerts_read(
         .values(read_at=get_now())
     )
     if result.rowcount:
-        await emit_own_data_changed(session, actor, Topic.ALERTS)
+        await emit_own_data_changed(session, actor.id, Topic.ALERTS)
 
 
 async def delete_old_alerts(session: Session) -> None:

@@ -1,9 +1,9 @@
 from watchpost.database import Session
 from watchpost.models.churches import AlertKind
 from watchpost.models.members import Membership
+from watchpost.realtime.emit import emit_own_data_changed
 from watchpost.schemas.alerts import AlertPreferenceRead
 from watchpost.schemas.base import Topic
-from watchpost.services.account import emit_own_data_changed
 from watchpost.services.actor import Actor
 from watchpost.services.records import get_record
 
@@ -25,5 +25,5 @@ async def update_alert_preference(
     membership = await get_record(session, actor, Membership, actor.id, lock=True)
     other_kinds = [muted for muted in membership.muted_alert_kinds if muted != kind]
     membership.muted_alert_kinds = other_kinds if is_enabled else [*other_kinds, kind.value]
-    await emit_own_data_changed(session, actor, Topic.ACCOUNT)
+    await emit_own_data_changed(session, actor.id, Topic.ACCOUNT)
     return list_alert_preferences(actor)

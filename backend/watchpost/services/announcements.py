@@ -23,10 +23,10 @@ from watchpost.schemas.announcements import (
 from watchpost.schemas.base import Page, Topic
 from watchpost.schemas.realtime import DataChanged
 from watchpost.services.actor import Actor
-from watchpost.services.alert_inbox import CREATION_KEY_ADAPTER, mark_alerts_read
+from watchpost.services.alert_inbox import mark_alerts_read
 from watchpost.services.alerts import create_alerts, delete_alerts, rewrite_alerts
 from watchpost.services.campuses import get_open_campus
-from watchpost.services.pagination import Ordering, PageRequest, fetch_page
+from watchpost.services.pagination import CREATION_KEY_ADAPTER, Ordering, PageRequest, fetch_page
 from watchpost.services.people import build_person, build_photo_url, list_active_member_ids
 from watchpost.services.records import find_retried_create, get_record
 

@@ -3,17 +3,27 @@
 import base64
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, TypeVar
+from datetime import UTC, datetime
+from typing import Annotated, Any, TypeVar
+from uuid import UUID
 
-from pydantic import TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import tuple_
 from sqlalchemy.orm import Mapped
 from sqlmodel.sql.expression import SelectOfScalar
 
 from watchpost.database import Session
 from watchpost.errors import InvalidInputError
+from watchpost.schemas.base import MAXIMUM_YEAR, MINIMUM_YEAR
 
 RowT = TypeVar("RowT")
+
+_CursorTime = Annotated[
+    AwareDatetime,
+    Field(gt=datetime(MINIMUM_YEAR, 1, 1, tzinfo=UTC), lt=datetime(MAXIMUM_YEAR, 1, 1, tzinfo=UTC)),
+]
+# The key of an ordering by `created_at`, then `id`.
+CREATION_KEY_ADAPTER = TypeAdapter(tuple[_CursorTime, UUID])
 
 
 @dataclass(frozen=True)
