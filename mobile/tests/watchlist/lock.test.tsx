@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Image } from 'expo-image'
 import { Platform } from 'react-native'
 
+import type { UnlockResult } from '../../src/device/biometrics'
 import {
   emitAppStateEvent,
   listWatchlistRequests,
@@ -35,6 +36,24 @@ test('the background locks the watchlist and drops its queries', async () => {
   expect(screen.getByText('The watchlist is locked')).toBeOnTheScreen()
   expect(screen.queryByText(SUBJECT.alias, INCLUDE_HIDDEN)).toBeNull()
   expect(queryClient.getQueryCache().getAll()).toEqual([])
+})
+
+test.each([
+  ['ios', 'The watchlist is locked'],
+  // Its passcode screen sends the app to the background.
+  ['android', SUBJECT.alias],
+] as const)('on %s, an unlock that spans the background shows "%s"', async (os, expectedText) => {
+  jest.replaceProperty(Platform, 'OS', os)
+  let finishUnlock: (result: UnlockResult) => void
+  const unlock = new Promise<UnlockResult>((resolve) => (finishUnlock = resolve))
+  await openWatchlist({}, { biometrics: { requestUnlock: () => unlock } })
+  await screen.findByText('The watchlist is locked')
+
+  emitAppStateEvent('change', 'background')
+  await act(async () => finishUnlock('unlocked'))
+  emitAppStateEvent('change', 'active')
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen()
 })
 
 test('the lock dismisses an open confirmation', async () => {

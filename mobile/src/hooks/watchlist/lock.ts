@@ -1,7 +1,7 @@
 import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native'
 import { t } from 'i18next'
-import { createContext, use, useCallback, useEffect, useState } from 'react'
-import { AppState } from 'react-native'
+import { createContext, use, useCallback, useEffect, useRef, useState } from 'react'
+import { AppState, Platform } from 'react-native'
 
 import type { UnlockResult } from '../../device/biometrics'
 import { answerConfirmation } from '../../stores/confirmationStore'
@@ -39,13 +39,17 @@ export function useLockState(): WatchlistLock {
   const isOnline = useIsOnline()
   const { isAppActive, hasWindowFocus } = useAppVisibility()
   const [status, setStatus] = useState<LockStatus>('locked')
+  const hasEnteredBackgroundRef = useRef(false)
 
   const requestUnlock = useCallback(async () => {
     setStatus('prompting')
+    hasEnteredBackgroundRef.current = false
     const result = await device.biometrics
       .requestUnlock(t('watchlist.lock.prompt'))
       .catch(() => 'refused' as const)
-    setStatus(navigation.isFocused() ? result : 'locked')
+    // Android's passcode screen is another activity, so there the prompt causes `background` too.
+    const hasLeftApp = hasEnteredBackgroundRef.current && Platform.OS === 'ios'
+    setStatus(navigation.isFocused() && !hasLeftApp ? result : 'locked')
   }, [device, navigation])
 
   useFocusEffect(
@@ -61,6 +65,7 @@ export function useLockState(): WatchlistLock {
     // Not on `inactive`, which the Face ID prompt itself causes.
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') {
+        hasEnteredBackgroundRef.current = true
         setStatus('locked')
       }
     })
