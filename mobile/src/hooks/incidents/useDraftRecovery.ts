@@ -19,13 +19,16 @@ export function useDraftRecovery(): void {
 
   useEffect(() => {
     async function recoverDraft(): Promise<void> {
-      const draftId = await takeInterruptedDraftId(services)
-      if (draftId) {
-        navigation.navigate('IncidentForm', { draftId })
-        await recoverDraftPhotos(services, draftId)
+      try {
+        const draftId = await takeInterruptedDraftId(services)
+        if (draftId) {
+          navigation.navigate('IncidentForm', { draftId })
+          await recoverDraftPhotos(services, draftId)
+        }
+      } finally {
+        // Last, because the recovered photo is among them. Any other picker's photo is dropped.
+        services.device.fileStore.deleteTemporaryFiles()
       }
-      // Only now, because the recovered photo was among them. Any other picker's photo is dropped.
-      services.device.fileStore.deleteTemporaryFiles()
     }
     recoverDraft().catch(showErrorToast)
   }, [navigation, services])
