@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { useDraftRecovery } from '../../src/hooks/incidents/useDraftRecovery'
 import { IncidentFormScreen } from '../../src/screens/incidents/IncidentFormScreen'
@@ -51,7 +51,7 @@ describe('the form, offline', () => {
 
     await screen.findByText('Saves as you type')
 
-    expect(await listStoredDrafts(services)).toEqual([])
+    expect(await act(() => listStoredDrafts(services))).toEqual([])
   })
 
   test('given content is stored at once', async () => {
@@ -78,7 +78,7 @@ describe('the form, offline', () => {
     jest.spyOn(services.storage.durable, 'write').mockRejectedValue(new Error('Disk full'))
     jest.spyOn(services.device.crashReporter, 'reportError').mockImplementation(() => {})
 
-    fireEvent.changeText(field, SENTENCE)
+    await act(async () => fireEvent.changeText(field, SENTENCE))
 
     expect(await screen.findByText(/couldn’t save your last change/)).toBeOnTheScreen()
     expect(field).toHaveDisplayValue(SENTENCE)
