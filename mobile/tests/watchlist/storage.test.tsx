@@ -8,7 +8,7 @@ import type { DeviceServices } from '../../src/device/DeviceServices'
 import type { AppServices } from '../../src/services/appServices'
 import { PERSISTED, startSavingQueries } from '../../src/services/queryPersistence'
 import { fakeServer, matchPath } from '../support/fakeServer'
-import { emitAppStateEvent, openWatchlist, pressButtons, SUBJECT } from './support'
+import { acceptCreate, emitAppStateEvent, openWatchlist, pressButtons, SUBJECT } from './support'
 
 const PICKED_URI = 'file:///cache/ImageManipulator/picked.jpg'
 const WATCHLIST_CONTENT = /hoodie|beard|pairs|Red van|watchlist|UElYRUxT/i
@@ -98,7 +98,7 @@ test('saving again after a failed upload sends the photo from memory', async () 
     .networkErrorOnce()
     .onPost(matchPath('/media'))
     .reply(201, {})
-  fakeServer.onPost(matchPath('/watchlist/subjects')).reply(201, SUBJECT)
+  fakeServer.onPost(matchPath('/watchlist/subjects')).reply(acceptCreate)
   await fillNewEntry()
   await pressButtons('Save')
   await screen.findByText(/^Can’t connect/)

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import type { AxiosRequestConfig } from 'axios'
 import { AppState } from 'react-native'
 
 import type { FakeState } from '../../dev/fakes'
@@ -53,6 +54,12 @@ export async function openWatchlist(
   fakeServer.onGet(matchPath(`/watchlist/subjects/${SUBJECT.id}`)).reply(200, SUBJECT)
   renderScreen(services, WatchlistStack)
   return services
+}
+
+export function acceptCreate(request: AxiosRequestConfig): [number, SubjectRead] {
+  const { photoIds, ...fields } = JSON.parse(request.data)
+  const photos = photoIds.map((id: string) => ({ id, url: `/watchlist/photos/${id}` }))
+  return [201, { ...SUBJECT, ...fields, photos }]
 }
 
 export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {

@@ -14,8 +14,10 @@ import {
   updateSubjectMutation,
 } from '../../api/generated/@tanstack/react-query.gen'
 import type { SubjectRead, SubjectStatus, SubjectSummaryRead } from '../../api/generated/types.gen'
+import { pickChangedFields } from '../../utils/changedFields'
 import { buildPagingOptions } from '../paging'
 import { useApiMutation } from '../useApiMutation'
+import { useNewRecordId } from '../useAppForm'
 
 export const WATCHLIST_QUERIES = { queryKey: [{ tags: ['watchlist'] }] }
 
@@ -67,8 +69,26 @@ function useSubjectResponse() {
   }
 }
 
-export function useCreateSubject() {
-  return useApiMutation({ ...createSubjectMutation(), ...useSubjectResponse() }, [])
+type SubjectFields = Pick<SubjectRead, 'alias' | 'description' | 'riskLevel'>
+
+/** Returns a function that creates one subject, with the values of its latest call. */
+export function useSaveNewSubject(): (fields: SubjectFields, photoIds: string[]) => Promise<void> {
+  const id = useNewRecordId()
+  const createSubject = useApiMutation({ ...createSubjectMutation(), ...useSubjectResponse() }, [])
+  const updateSubject = useUpdateSubject()
+
+  return async (fields, photoIds) => {
+    // After a lost reply the server returns the first attempt's subject, without later edits.
+    const subject = await createSubject.submit({ body: { ...fields, id, photoIds } })
+    const savedPhotoIds = subject.photos.map((photo) => photo.id)
+    const changedFields = pickChangedFields(fields, subject)
+    const addedPhotoIds = photoIds.filter((photoId) => !savedPhotoIds.includes(photoId))
+    const removedPhotoIds = savedPhotoIds.filter((photoId) => !photoIds.includes(photoId))
+    if (Object.keys(changedFields).length + addedPhotoIds.length + removedPhotoIds.length > 0) {
+      const body = { ...changedFields, addedPhotoIds, removedPhotoIds }
+      await updateSubject.submit({ path: { subject_id: id }, body })
+    }
+  }
 }
 
 export function useUpdateSubject() {

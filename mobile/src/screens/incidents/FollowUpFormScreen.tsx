@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { zFollowUpCreate } from '../../api/generated/zod.gen'
@@ -9,6 +7,7 @@ import { FormScaffold } from '../../components/layouts/FormScaffold'
 import { QueryGate } from '../../components/layouts/QueryGate'
 import { useCreateFollowUp, useReport } from '../../hooks/incidents/reports'
 import { useAppForm } from '../../hooks/useAppForm'
+import { useRecordIdByText } from '../../hooks/useRecordIdByText'
 import type { ScreenProps } from '../../navigation/types'
 import { showSuccessToast } from '../../utils/toasts'
 import { AudienceNotice } from './AudienceNotice'
@@ -18,14 +17,12 @@ const FOLLOW_UP_SCHEMA = zFollowUpCreate.pick({ body: true })
 export function FollowUpFormScreen({ navigation, route }: ScreenProps<'FollowUpForm'>) {
   const { t } = useTranslation()
   const { incidentId } = route.params
-  // A retry of the same text adds it once. Edited text needs a new id, or the server ignores it.
-  const [idsByBody] = useState(() => new Map<string, string>())
+  const getFollowUpId = useRecordIdByText()
   const form = useAppForm(FOLLOW_UP_SCHEMA, { body: '' })
   const createFollowUp = useCreateFollowUp()
 
   async function addFollowUp({ body }: { body: string }): Promise<void> {
-    const id = idsByBody.get(body) ?? randomUUID()
-    idsByBody.set(body, id)
+    const id = getFollowUpId(body)
     await createFollowUp.submit({ path: { incident_id: incidentId }, body: { id, body } })
     navigation.goBack()
     showSuccessToast(t('incidents.followUpAdded'))

@@ -7,8 +7,8 @@ import { ChoiceField } from '../../components/forms/ChoiceField'
 import { TextField } from '../../components/forms/TextField'
 import { ProgressBar } from '../../components/ProgressBar'
 import type { PickedPhoto } from '../../device/photoPicker'
-import { useAppForm, useNewRecordId } from '../../hooks/useAppForm'
-import { useCreateSubject, useUpdateSubject } from '../../hooks/watchlist/subjects'
+import { useAppForm } from '../../hooks/useAppForm'
+import { useSaveNewSubject, useUpdateSubject } from '../../hooks/watchlist/subjects'
 import { usePhotoUploads } from '../../hooks/watchlist/usePhotoUploads'
 import { pickChangedFields } from '../../utils/changedFields'
 import type { WatchlistScreenProps } from './stackRoutes'
@@ -19,8 +19,7 @@ import { PRIVATE_INPUT, WatchlistFormScaffold } from './WatchlistFormScaffold'
 export function SubjectFormScreen({ navigation, route }: WatchlistScreenProps<'SubjectForm'>) {
   const { t } = useTranslation()
   const subject = route.params?.subject
-  const newSubjectId = useNewRecordId()
-  const createSubject = useCreateSubject()
+  const saveNewSubject = useSaveNewSubject()
   const updateSubject = useUpdateSubject()
   const { moveIntoMemory, uploadPhotos, progress } = usePhotoUploads()
   const form = useAppForm(subjectFormSchema, {
@@ -47,7 +46,7 @@ export function SubjectFormScreen({ navigation, route }: WatchlistScreenProps<'S
         body: { ...pickChangedFields(fields, subject), addedPhotoIds: photoIds, removedPhotoIds },
       })
     } else {
-      await createSubject.submit({ body: { ...fields, id: newSubjectId, photoIds } })
+      await saveNewSubject(fields, photoIds)
     }
     navigation.goBack()
   }

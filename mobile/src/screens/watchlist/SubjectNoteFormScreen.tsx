@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next'
 
-import type { SubjectNoteCreate } from '../../api/generated/types.gen'
 import { zSubjectNoteCreate } from '../../api/generated/zod.gen'
 import { Card } from '../../components/Card'
 import { TextField } from '../../components/forms/TextField'
-import { useAppForm, useNewRecordId } from '../../hooks/useAppForm'
+import { useAppForm } from '../../hooks/useAppForm'
+import { useRecordIdByText } from '../../hooks/useRecordIdByText'
 import { useCreateSubjectNote } from '../../hooks/watchlist/subjects'
 import type { WatchlistScreenProps } from './stackRoutes'
 import { PRIVATE_INPUT, WatchlistFormScaffold } from './WatchlistFormScaffold'
+
+const NOTE_SCHEMA = zSubjectNoteCreate.pick({ body: true })
 
 export function SubjectNoteFormScreen({
   navigation,
@@ -15,10 +17,12 @@ export function SubjectNoteFormScreen({
 }: WatchlistScreenProps<'SubjectNoteForm'>) {
   const { t } = useTranslation()
   const createNote = useCreateSubjectNote()
-  const form = useAppForm(zSubjectNoteCreate, { id: useNewRecordId(), body: '' })
+  const getNoteId = useRecordIdByText()
+  const form = useAppForm(NOTE_SCHEMA, { body: '' })
 
-  async function saveNote(body: SubjectNoteCreate): Promise<void> {
-    await createNote.submit({ path: { subject_id: route.params.subjectId }, body })
+  async function saveNote({ body }: { body: string }): Promise<void> {
+    const id = getNoteId(body)
+    await createNote.submit({ path: { subject_id: route.params.subjectId }, body: { id, body } })
     navigation.goBack()
   }
 
@@ -36,7 +40,7 @@ export function SubjectNoteFormScreen({
           name="body"
           label={t('watchlist.note')}
           hint={t('watchlist.noteHint')}
-          characterLimit={zSubjectNoteCreate.shape.body.maxLength ?? undefined}
+          characterLimit={NOTE_SCHEMA.shape.body.maxLength ?? undefined}
           multiline
           autoFocus
         />
