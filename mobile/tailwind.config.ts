@@ -15,6 +15,10 @@ export default {
     fontFamily: FONT_FAMILIES,
     extend: { borderRadius: RADII },
   },
-  // Each weight is its own font family, which `font-bold` and its siblings select.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each weight is its own font family, which `font-bold` and its siblings select.
+    fontWeight: false,
+    // A browser-only reset, which would make the preview differ from the phone.
+    preflight: false,
+  },
 } satisfies Config

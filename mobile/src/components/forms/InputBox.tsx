@@ -2,6 +2,7 @@ import { clsx } from 'clsx'
 import { type ReactNode, type Ref, useState } from 'react'
 import { TextInput, type TextInputProps, View } from 'react-native'
 
+import { useTheme } from '../../theme/useTheme'
 import { Icon, type IconName } from '../Icon'
 
 export interface InputBoxProps extends TextInputProps {
@@ -32,6 +33,7 @@ export function InputBox({
   onBlur,
   ...props
 }: InputBoxProps) {
+  const { colors } = useTheme()
   const [isFocused, setIsFocused] = useState(false)
   return (
     <View className={getBoxClasses(isInvalid, isFocused)}>
@@ -41,10 +43,11 @@ export function InputBox({
         </View>
       )}
       <TextInput
+        placeholderTextColor={colors.secondary}
         maxFontSizeMultiplier={isCode ? 1.3 : 2}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={clsx(
-          'min-w-0 flex-1 px-3.5 py-3 text-default outline-none placeholder:text-secondary',
+          'min-w-0 flex-1 px-3.5 py-3 text-default outline-none',
           isCode ? 'font-semibold text-[24px] tracking-[4px]' : 'font-regular text-[16px]',
           className,
         )}
