@@ -23,6 +23,8 @@ class Session(AsyncSession):
     def __init__(self, runtime: "Runtime") -> None:
         super().__init__(runtime.engine, expire_on_commit=False)
         self.runtime = runtime
+        # True if the client changed a create's body since an attempt that may have been stored.
+        self.requires_new_record = False
         self.after_commit_callbacks: list[AfterCommitCallback] = []
 
     def call_after_commit(self, callback: AfterCommitCallback) -> None:

@@ -45,6 +45,12 @@ class IdConflictError(ApiError):
     default_message = "The client-generated id is already in use."
 
 
+class AlreadyCreatedError(ApiError):
+    status_code = 412
+    code = "already_created"
+    default_message = "If-None-Match is *, but an earlier request created the record."
+
+
 class TooLargeError(ApiError):
     status_code = 413
     code = "too_large"

@@ -19,6 +19,17 @@ async def test_retried_create_returns_the_first_campus(team):
     assert await team.admin.post_json("/campuses", body) == first_campus
 
 
+async def test_edited_retry_is_refused_if_the_first_attempt_was_stored(team):
+    body = {"id": generate_id(), "name": "East"}
+    await team.admin.post_json("/campuses", body)
+
+    response = await team.admin.post(
+        "/campuses", json=body | {"name": "West"}, headers={"If-None-Match": "*"}
+    )
+
+    assert get_refusal(response) == (412, "already_created")
+
+
 async def test_create_returns_409_for_another_creators_id(team):
     second_admin = await team.add_person(role=Role.ADMIN)
     body = {"id": generate_id(), "name": "East"}

@@ -25,8 +25,9 @@ async def get_runtime(request: Request) -> Runtime:
 CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
 
 
-async def get_session(runtime: CurrentRuntime) -> AsyncIterator[Session]:
+async def get_session(request: Request, runtime: CurrentRuntime) -> AsyncIterator[Session]:
     async with runtime.begin_transaction() as session:
+        session.requires_new_record = request.headers.get("If-None-Match") == "*"
         yield session
 
 

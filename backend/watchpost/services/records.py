@@ -8,7 +8,7 @@ from sqlalchemy import func
 from sqlmodel import col, select
 
 from watchpost.database import Session
-from watchpost.errors import IdConflictError, NotFoundError
+from watchpost.errors import AlreadyCreatedError, IdConflictError, NotFoundError
 from watchpost.models.base import ChurchRecord
 from watchpost.services.actor import Actor
 
@@ -54,6 +54,8 @@ async def find_retried_create(
     record = await session.get(table, record_id)
     if record is not None and record.created_by_id != actor.id:
         raise IdConflictError
+    if record is not None and session.requires_new_record:
+        raise AlreadyCreatedError
     return record
 
 

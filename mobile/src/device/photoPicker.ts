@@ -52,7 +52,8 @@ export function createPhotoPicker(fileStore: FileStore): PhotoPicker {
 
     async recoverPhotos() {
       const result = await ImagePicker.getPendingResultAsync()
-      return resizePhotos(result && 'assets' in result ? (result.assets ?? []) : [])
+      const assets = result && 'assets' in result ? (result.assets ?? []) : []
+      return resizePhotos(assets.filter(({ type }) => type !== 'video'))
     },
   }
 }

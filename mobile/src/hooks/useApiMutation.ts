@@ -1,6 +1,8 @@
 import { useMutation, type UseMutationOptions, useQueryClient } from '@tanstack/react-query'
+import { useState } from 'react'
 
 import type { Topic } from '../api/generated/types.gen'
+import { CreateAttempts } from '../services/createAttempts'
 import { invalidateTopics } from '../services/queryClient'
 import { showErrorToast } from '../utils/toasts'
 
@@ -20,6 +22,7 @@ export function useApiMutation<Result, Failure, Variables>(
   changedTopics: Topic[],
 ): ApiMutation<Result, Variables> {
   const queryClient = useQueryClient()
+  const [createAttempts] = useState(() => new CreateAttempts())
   const { mutateAsync, isPending, variables } = useMutation({
     ...options,
     // A refusal often means that the screen was out of date, so it refetches too.
@@ -31,9 +34,13 @@ export function useApiMutation<Result, Failure, Variables>(
     },
   })
 
+  function submit(submitVariables: Variables): Promise<Result> {
+    return createAttempts.send(submitVariables, mutateAsync)
+  }
+
   async function perform(performVariables: Variables): Promise<boolean> {
     try {
-      await mutateAsync(performVariables)
+      await submit(performVariables)
       return true
     } catch (error) {
       showErrorToast(error)
@@ -42,7 +49,7 @@ export function useApiMutation<Result, Failure, Variables>(
   }
 
   return {
-    submit: mutateAsync,
+    submit,
     perform,
     isPending,
     pendingVariables: isPending ? variables : undefined,

@@ -16,6 +16,7 @@ import {
 import type { SubjectRead, SubjectStatus, SubjectSummaryRead } from '../../api/generated/types.gen'
 import { pickChangedFields } from '../../utils/changedFields'
 import { buildPagingOptions } from '../paging'
+import { ACCEPT_EARLIER_RESULT } from '../../services/createAttempts'
 import { useApiMutation } from '../useApiMutation'
 import { useNewRecordId } from '../useAppForm'
 
@@ -79,7 +80,10 @@ export function useSaveNewSubject(): (fields: SubjectFields, photoIds: string[])
 
   return async (fields, photoIds) => {
     // After a lost reply the server returns the first attempt's subject, without later edits.
-    const subject = await createSubject.submit({ body: { ...fields, id, photoIds } })
+    const subject = await createSubject.submit({
+      body: { ...fields, id, photoIds },
+      headers: ACCEPT_EARLIER_RESULT,
+    })
     const savedPhotoIds = subject.photos.map((photo) => photo.id)
     const changedFields = pickChangedFields(fields, subject)
     const addedPhotoIds = photoIds.filter((photoId) => !savedPhotoIds.includes(photoId))

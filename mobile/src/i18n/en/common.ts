@@ -103,6 +103,8 @@ export const photos = {
 }
 
 export const commonErrors = {
+  already_created:
+    'Your first try was saved after all, without these last changes. Go back and open it to change it.',
   camera_denied: 'Watchpost can’t use the camera. Allow it in your phone’s settings.',
   campus_archived: 'That campus has been archived. Choose another one.',
   forbidden: 'No access',
