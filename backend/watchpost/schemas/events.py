@@ -58,14 +58,12 @@ class EventBase(Schema):
 
 
 class EventSummaryRead(EventBase):
-    is_repeating: bool
     slot_count: int
     # Slots for which somebody has accepted or been asked.
     filled_count: int
     open_count: int
-    # The first few of `person_count`.
+    # The first few who have accepted or been asked.
     people: list[PersonRead]
-    person_count: int
     # None if the caller has no undeclined shift; `assigned` while any is unanswered.
     my_state: AssignmentState | None
 

@@ -4,6 +4,7 @@ import pytest
 
 from tests.client import get_refusal, record_queries
 from tests.factories.schedule import build_event_body, create_series, create_shift
+from tests.factories.team import generate_id
 from watchpost.clock import get_now
 from watchpost.services.actor import Actor
 from watchpost.services.schedule.own_shifts import list_next_shifts
@@ -34,6 +35,29 @@ async def test_extra_unanswered_assignments_give_no_negative_open_count(team):
     [event] = await team.member.get_json("/events/calendar", **MARCH)
 
     assert (event["filledCount"], event["openCount"]) == (1, 0)
+
+
+async def test_summary_lists_at_most_five_people(team):
+    await create_shift(team, slot_count=6, accepted=[await team.add_person() for _ in range(6)])
+
+    [event] = await team.member.get_json("/events/calendar", **MARCH)
+
+    assert (event["filledCount"], len(event["people"])) == (6, 5)
+
+
+async def test_summary_merges_one_persons_two_shifts_and_reports_the_unanswered_one(team):
+    shift = await create_shift(team, accepted=[team.member])
+    body = {"id": generate_id(), "roleName": "Medical", "slotCount": 1}
+    await team.leader.post_json(f"/events/{shift.event_id}/shifts", body)
+    await team.leader.post_json(
+        f"/shifts/{body['id']}/assignments",
+        {"memberId": str(team.member.membership.id), "override": True},
+    )
+
+    [event] = await team.member.get_json("/events/calendar", **MARCH)
+
+    assert (event["slotCount"], event["openCount"], len(event["people"])) == (3, 1, 1)
+    assert event["myState"] == "assigned"
 
 
 async def test_range_uses_the_churchs_days_and_includes_overlaps(team):

@@ -7,10 +7,10 @@ from sqlmodel import col, select
 
 from watchpost.database import Session
 from watchpost.errors import NotFoundError
-from watchpost.models.churches import Campus, Church
+from watchpost.models.churches import Campus
 from watchpost.models.schedule import AssignmentState, Event, EventSeries, Shift, ShiftAssignment
 from watchpost.schemas.eligibility import AssignmentWarning
-from watchpost.schemas.events import EventBase, EventRead, EventRepeatRead
+from watchpost.schemas.events import EventRead, EventRepeatRead
 from watchpost.schemas.members import PersonRead
 from watchpost.schemas.shifts import AssignmentRead, RequiredAccoladeRead, RotationRead, ShiftRead
 from watchpost.services.actor import Actor
@@ -45,18 +45,6 @@ class EventContext:
         return find_warnings(person, shift) if person else []
 
 
-def build_event_base(church: Church, event: Event, campus_name: str) -> EventBase:
-    return EventBase(
-        id=event.id,
-        title=event.title,
-        type=event.type,
-        campus_id=event.campus_id,
-        campus_name=campus_name,
-        starts_at=church.to_local(event.starts_at),
-        ends_at=church.to_local(event.ends_at),
-    )
-
-
 async def read_event(session: Session, actor: Actor, event_id: UUID) -> EventRead:
     rows = await session.exec(
         select(Event, Campus.name, EventSeries)
@@ -69,7 +57,13 @@ async def read_event(session: Session, actor: Actor, event_id: UUID) -> EventRea
         raise NotFoundError(f"Event {event_id} does not exist.")
     event, campus_name, series = row
     return EventRead(
-        **dict(build_event_base(actor.church, event, campus_name)),
+        id=event.id,
+        title=event.title,
+        type=event.type,
+        campus_id=event.campus_id,
+        campus_name=campus_name,
+        starts_at=actor.church.to_local(event.starts_at),
+        ends_at=actor.church.to_local(event.ends_at),
         repeat=EventRepeatRead.model_validate(series) if series else None,
         has_ended=has_ended(event),
         edit_scopes=list_edit_scopes(actor, event, is_repeating=series is not None),
