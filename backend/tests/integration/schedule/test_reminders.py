@@ -35,6 +35,14 @@ async def test_declined_shift_is_not_reminded(team, clock):
     assert await list_reminder_times(team, clock, team.member) == []
 
 
+async def test_unanswered_shift_that_others_filled_is_not_reminded(team, clock):
+    await create_shift(
+        team, starts_at=SUNDAY_MORNING, slot_count=1, accepted=[team.admin], assigned=[team.member]
+    )
+
+    assert await list_reminder_times(team, clock, team.member) == []
+
+
 async def test_two_shifts_on_one_day_share_a_reminder(team, clock):
     for hours, role_name in [(0, "Doors"), (2, "Medical")]:
         starts_at = SUNDAY_MORNING + timedelta(hours=hours)

@@ -6,10 +6,13 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
+from sqlmodel import col, update
+
 from watchpost.database import Session
 from watchpost.errors import ApiError
 from watchpost.models.churches import Church
 from watchpost.models.schedule import AssignmentState, Event, EventSeries
+from watchpost.models.substitutions import SubstitutionRequest, SubstitutionStatus
 from watchpost.schemas.events import EventRead, EventRepeat, EventUpdate
 from watchpost.schemas.shifts import EditScope
 from watchpost.services.actor import Actor
@@ -26,6 +29,7 @@ from watchpost.services.schedule.scopes import (
     update_overridden_fields,
 )
 from watchpost.services.schedule.series_edits import change_series_end, change_series_rule
+from watchpost.services.schedule.slots import has_ended
 from watchpost.services.wall_time import format_day, format_time
 
 # The start and end are overridden as these two, so a one-off date still follows a new time.
@@ -60,10 +64,12 @@ async def update_event(
     edit = await _build_edit(session, actor, selection.target, request)
     update_overridden_fields(selection.target, edit.changed_fields, selection.scope)
     changes = ChangeBatch(actor.church, actor.id)
+    old_days = {event.id: _get_day(actor.church, event) for event in selection.events}
     if selection.scope == EditScope.THIS:
         await _update_single_event(session, actor, selection, edit, request.repeat, changes)
     else:
         await _update_series(session, actor, selection, edit, request.repeat, changes)
+    await _reset_answers(session, actor.church, selection, old_days)
     await changes.send_alerts(session)
     return await read_event(session, actor, event_id)
 
@@ -160,16 +166,37 @@ def _apply_edit(
     event.occurrence_date = new_occurrence_date or event.occurrence_date
 
     description = _describe_differences(actor.church, old_event, event, edit)
-    if not description:
-        return
-    is_on_another_day = _get_day(actor.church, event) != _get_day(actor.church, old_event)
-    for shift in selection.shifts[event.id]:
-        assignments = selection.assignments[shift.id]
-        changes.add_change(ChangeKind.CHANGED, event, shift, assignments, description)
-        for assignment in assignments:
-            # An acceptance was given for a date, so a new date asks again.
-            if is_on_another_day and assignment.state == AssignmentState.ACCEPTED:
-                assignment.state = AssignmentState.ASSIGNED
+    if description:
+        for shift in selection.shifts[event.id]:
+            assignments = selection.assignments[shift.id]
+            changes.add_change(ChangeKind.CHANGED, event, shift, assignments, description)
+
+
+async def _reset_answers(
+    session: Session, church: Church, selection: EventSelection, old_days: dict[UUID, date]
+) -> None:
+    """Acceptances and substitution requests are for a date, so a new date resets both.
+
+    Nobody can answer for an event that has ended, so correcting its date keeps them.
+    """
+    assignments = [
+        assignment
+        for event in selection.events
+        if _get_day(church, event) != old_days[event.id] and not has_ended(event)
+        for shift in selection.shifts[event.id]
+        for assignment in selection.assignments[shift.id]
+    ]
+    for assignment in assignments:
+        if assignment.state == AssignmentState.ACCEPTED:
+            assignment.state = AssignmentState.ASSIGNED
+    await session.exec(
+        update(SubstitutionRequest)
+        .where(
+            col(SubstitutionRequest.assignment_id).in_([row.id for row in assignments]),
+            col(SubstitutionRequest.status) == SubstitutionStatus.OPEN,
+        )
+        .values(status=SubstitutionStatus.WITHDRAWN)
+    )
 
 
 def _inherit_edit(

@@ -1,6 +1,7 @@
 """Reminders the day before a shift, and three days before one that is unanswered."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from datetime import date, time, timedelta
 from uuid import UUID
 
@@ -15,7 +16,7 @@ from watchpost.services.alerts import create_personal_alerts
 from watchpost.services.eligibility import get_day_start
 from watchpost.services.schedule.notifications import build_schedule_alert, describe_shift
 from watchpost.services.schedule.recurrence import ONE_DAY
-from watchpost.services.schedule.slots import IS_UNDECLINED, lock_schedule
+from watchpost.services.schedule.slots import IS_UNDECLINED, count_slots, lock_schedule
 
 UNANSWERED_LEAD_TIME = timedelta(days=3)
 # In the church's wall time, so that no reminder arrives at night.
@@ -39,7 +40,7 @@ async def send_shift_reminders(session: Session) -> None:
 async def _send_church_reminders(session: Session, church: Church) -> None:
     await lock_schedule(session, church.id)
     today = church.get_today()
-    rows = await session.exec(
+    result = await session.exec(
         select(ShiftAssignment, Shift, Event)
         .select_from(ShiftAssignment)
         .join(Shift)
@@ -53,7 +54,7 @@ async def _send_church_reminders(session: Session, church: Church) -> None:
         .order_by(col(Event.starts_at), col(Shift.position))
     )
     due_rows: defaultdict[UUID, list[DueAssignment]] = defaultdict(list)
-    for assignment, shift, event in rows:
+    for assignment, shift, event in _exclude_surplus_assignments(result.all()):
         if _is_due(assignment, church.to_local(event.starts_at).date(), today):
             due_rows[assignment.membership_id].append((assignment, shift, event))
     if not due_rows:
@@ -70,6 +71,19 @@ async def _send_church_reminders(session: Session, church: Church) -> None:
         for membership_id, member_rows in due_rows.items()
     }
     await create_personal_alerts(session, church, contents)
+
+
+def _exclude_surplus_assignments(rows: Sequence[DueAssignment]) -> list[DueAssignment]:
+    """Leave out unanswered assignments on full shifts, which can no longer be accepted."""
+    assignments_by_shift_id = defaultdict(list)
+    for assignment, shift, _ in rows:
+        assignments_by_shift_id[shift.id].append(assignment)
+    return [
+        (assignment, shift, event)
+        for assignment, shift, event in rows
+        if assignment.state == AssignmentState.ACCEPTED
+        or not count_slots(shift, assignments_by_shift_id[shift.id]).is_full
+    ]
 
 
 def _is_due(assignment: ShiftAssignment, event_day: date, today: date) -> bool:
