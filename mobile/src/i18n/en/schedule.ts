@@ -19,6 +19,7 @@ export const schedule = {
     emptyListTitle: 'Nothing coming up',
     emptyForLeader: 'Add a service or a training, then add the shifts that it needs.',
     emptyForMember: 'Services and trainings show here once a leader adds them.',
+    cachedUntil: 'This list stops at {{day}} until you’re back online.',
     noMatchMessage: 'No event here matches your filters.',
   },
   states: { assigned: 'Not answered', accepted: 'Accepted', declined: 'Declined' },

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next'
 
 import { IconButton } from '../../components/IconButton'
 import { ListScaffold } from '../../components/layouts/ListScaffold'
+import { Notice } from '../../components/Notice'
 import { SegmentedControl } from '../../components/SegmentedControl'
 import type { EventFilter } from '../../hooks/schedule/calendar'
 import { useMembership } from '../../hooks/useMembership'
+import { formatDay } from '../../utils/wallTime'
 import { CalendarCard } from './CalendarCard'
 import { getToday } from './calendarDays'
 import { EventSummaryCard } from './EventSummaryCard'
@@ -24,7 +26,11 @@ export function ScheduleScreen() {
   const [filter, setFilter] = useState<EventFilter>({})
   const [chosenDay, setChosenDay] = useState<string>()
   const selectedDay = chosenDay ?? getToday()
-  const { listQuery, monthEvents, getDayHeading } = useScheduleEvents(view, selectedDay, filter)
+  const { listQuery, monthEvents, lastCachedStart, getDayHeading } = useScheduleEvents(
+    view,
+    selectedDay,
+    filter,
+  )
 
   function openEventForm(): void {
     navigate('EventForm', { date: view === 'list' ? undefined : selectedDay })
@@ -60,6 +66,12 @@ export function ScheduleScreen() {
             onChange={setView}
           />
           <ScheduleFilters filter={filter} onChange={setFilter} />
+          {lastCachedStart ? (
+            <Notice
+              tone="neutral"
+              message={t('schedule.calendar.cachedUntil', { day: formatDay(lastCachedStart) })}
+            />
+          ) : null}
           {view !== 'list' && (
             <CalendarCard
               period={view}
