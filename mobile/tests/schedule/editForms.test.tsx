@@ -1,23 +1,19 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import type { ComponentType } from 'react'
 
 import { EventFormScreen } from '../../src/screens/schedule/EventFormScreen'
 import { ShiftFormScreen } from '../../src/screens/schedule/ShiftFormScreen'
-import { buildAccount } from '../support/accounts'
-import { fakeServer, matchPath } from '../support/fakeServer'
-import { renderScreen } from '../support/renderScreen'
-import { launchServices, signIn } from '../support/services'
+import { fakeServer } from '../support/fakeServer'
 import { buildEvent, buildShift } from './factories'
+import { pressButtons, renderAsLeader } from './support'
 
 const EVENT = buildEvent({ editScopes: ['this'], shifts: [buildShift({ editScopes: ['this'] })] })
 
 async function submitEdit(Screen: ComponentType<any>, label: string, text: string): Promise<void> {
-  fakeServer.onGet(matchPath('/events/event-1')).reply(200, EVENT)
   fakeServer.onPatch().networkError()
-  const services = await signIn(await launchServices(), buildAccount('leader'))
-  renderScreen(services, Screen, { eventId: 'event-1', shiftId: 'shift-1' })
+  await renderAsLeader(Screen, EVENT)
   fireEvent.changeText(await screen.findByLabelText(label), text)
-  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Save' })))
+  await pressButtons('Save')
   await waitFor(() => expect(fakeServer.history.patch).toHaveLength(1))
 }
 

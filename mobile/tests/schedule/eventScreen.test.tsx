@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import type { CandidateRead, ShiftRead } from '../../src/api/generated/types.gen'
 import { EventScreen } from '../../src/screens/schedule/EventScreen'
@@ -6,6 +6,7 @@ import { fakeServer, matchPath } from '../support/fakeServer'
 import { renderScreen } from '../support/renderScreen'
 import { launchServices, signIn } from '../support/services'
 import { buildCandidate, buildEvent, buildShift } from './factories'
+import { pressButtons } from './support'
 
 const MISSING_CPR = { kind: 'missing_accolade', accoladeName: 'CPR' } as const
 
@@ -14,11 +15,6 @@ async function renderEvent(shift: Partial<ShiftRead>): Promise<void> {
   fakeServer.onGet(matchPath('/events/event-1')).reply(200, event)
   renderScreen(await signIn(await launchServices()), EventScreen, { eventId: event.id })
   await screen.findByText('Medical')
-}
-
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name })
-  await act(async () => void fireEvent.press(button))
 }
 
 async function chooseCandidate(candidate: CandidateRead): Promise<void> {
@@ -32,8 +28,8 @@ async function chooseCandidate(candidate: CandidateRead): Promise<void> {
     candidates: [candidate],
   })
   await renderEvent({ canAssign: true })
-  await pressButton('Assign Medical')
-  await pressButton(`Assign ${candidate.name}`)
+  await pressButtons('Assign Medical')
+  await pressButtons(`Assign ${candidate.name}`)
 }
 
 test('an unanswered shift that others have filled says "Shift full"', async () => {
@@ -52,7 +48,7 @@ test('taking a slot on own away dates asks first', async () => {
   const away = { kind: 'unavailable', startsOn: '2027-01-17', endsOn: '2027-01-17' } as const
   await renderEvent({ canAccept: true, myWarnings: [away] })
 
-  await pressButton('Take this slot: Medical')
+  await pressButtons('Take this slot: Medical')
 
   expect(screen.getByText('Take this slot anyway?')).toBeOnTheScreen()
   expect(fakeServer.history.post).toHaveLength(0)
@@ -61,7 +57,7 @@ test('taking a slot on own away dates asks first', async () => {
 test('backing out of an override assigns nobody', async () => {
   await chooseCandidate(buildCandidate('Jon Tate', { warnings: [MISSING_CPR] }))
 
-  await pressButton('Cancel')
+  await pressButtons('Cancel')
 
   expect(fakeServer.history.post).toHaveLength(0)
 })
