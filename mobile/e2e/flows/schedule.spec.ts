@@ -63,7 +63,7 @@ test('a leader schedules a weekly shift, and the volunteer accepts it on Home', 
   await leader.tap('Add shift', 'Assign Front doors', 'Assign Maria Bell')
   await leader.expectText('Not answered')
 
-  await member.expectText('Sun 9:00 AM')
+  await member.expectText(/^Sun 9:00 AM · /)
   await member.tap(/^Accept Front doors/)
 
   await leader.expectText('1 of 1 accepted')
@@ -177,7 +177,7 @@ test('an own shift that was never opened is readable offline after a restart', a
   await member.setConnected(false)
   await member.restart()
   await member.expectText(/You’re offline/)
-  await member.tap(/Medical Sun 9:00 AM/)
+  await member.tap(/Medical Respond Sun 9:00 AM/)
 
   await member.expectText('Maria Bell (you)')
   await expect(member.findControl(/^Accept Medical/)).toBeDisabled()

@@ -10,7 +10,7 @@ import { Icon } from '../../components/Icon'
 import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
 import { joinDetails } from '../../utils/text'
-import { formatWallTime } from '../../utils/wallTime'
+import { formatWeekdayTime } from '../schedule/dateText'
 import { countUnfilledSlots, type DraftEvent, type DraftShift, type DraftSlot } from './draft'
 import { describeShift } from './wording'
 
@@ -28,7 +28,7 @@ export function ProposedEventCard({
       <ListRow
         leading={<DateTile date={startsAt} />}
         title={eventTitle}
-        subtitle={joinDetails(formatWallTime(startsAt, 'EEE h:mm a'), campusName)}
+        subtitle={joinDetails(formatWeekdayTime(startsAt), campusName)}
       />
       {event.shifts.map((shift, index) => (
         // An index key lets the list reuse these views when it recycles the card.

@@ -12,8 +12,7 @@ import { Notice } from '../../components/Notice'
 import { useDeleteUnavailability } from '../../hooks/availability'
 import { requestConfirmation } from '../../stores/confirmationStore'
 import { joinDetails } from '../../utils/text'
-import { formatWallTime } from '../../utils/wallTime'
-import { formatDateRange } from '../schedule/dateText'
+import { formatDateRange, formatWeekdayTime } from '../schedule/dateText'
 import { countRangeDays } from './dateRange'
 
 export function UnavailabilityCard({ unavailability }: { unavailability: UnavailabilityRead }) {
@@ -64,7 +63,7 @@ export function UnavailabilityCard({ unavailability }: { unavailability: Unavail
           key={shift.id}
           leading={<DateTile date={shift.startsAt} />}
           title={shift.roleName}
-          subtitle={joinDetails(formatWallTime(shift.startsAt, 'EEE h:mm a'), shift.eventTitle)}
+          subtitle={joinDetails(formatWeekdayTime(shift.startsAt), shift.eventTitle)}
           onPress={() => navigate('Event', { eventId: shift.eventId })}
         />
       ))}

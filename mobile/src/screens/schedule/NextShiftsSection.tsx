@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 
 import type { HomeRead, OwnShiftRead } from '../../api/generated/types.gen'
 import { AppText } from '../../components/AppText'
@@ -11,8 +11,9 @@ import { IconTile } from '../../components/IconTile'
 import { ListRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
 import { useSchedulePrefetch } from '../../hooks/schedule/calendar'
-import { formatWallTime } from '../../utils/wallTime'
+import { joinDetails } from '../../utils/text'
 import { SubstitutionsSection } from '../substitutions/SubstitutionsSection'
+import { formatWeekdayTime } from './dateText'
 import { ResponseButtons } from './ResponseButtons'
 
 export function NextShiftsSection({ home: { nextShifts } }: { home: HomeRead }) {
@@ -59,22 +60,29 @@ function OwnShiftRow({ shift }: { shift: OwnShiftRead }) {
   const isUnanswered = shift.state === 'assigned'
   return (
     <>
-      <ListRow
-        title={shift.roleName}
-        subtitle={formatWallTime(shift.startsAt, 'EEE h:mm a')}
-        leading={<DateTile date={shift.startsAt} />}
-        trailing={
-          isUnanswered ? (
-            <Badge label={t('schedule.ownStates.assigned')} tone="warning" />
-          ) : (
-            <Badge label={t('schedule.states.accepted')} tone="success" />
-          )
-        }
-        hasChevron={false}
+      <Pressable
+        role="button"
         onPress={() => navigate('Event', { eventId: shift.eventId })}
+        className="min-h-16 flex-row items-center gap-3 px-4 py-3 active:opacity-60"
       >
-        <AppText variant="secondary">{shift.campusName}</AppText>
-      </ListRow>
+        <DateTile date={shift.startsAt} />
+        {/* The badge shares the title's line, which leaves the details the full width. */}
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            <AppText variant="rowTitle" className="shrink grow">
+              {shift.roleName}
+            </AppText>
+            {isUnanswered ? (
+              <Badge label={t('schedule.ownStates.assigned')} tone="warning" />
+            ) : (
+              <Badge label={t('schedule.states.accepted')} tone="success" />
+            )}
+          </View>
+          <AppText variant="secondary">
+            {joinDetails(formatWeekdayTime(shift.startsAt), shift.campusName)}
+          </AppText>
+        </View>
+      </Pressable>
       {isUnanswered && (
         <View className="px-4 pb-3">
           <ResponseButtons

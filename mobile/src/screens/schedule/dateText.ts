@@ -24,6 +24,11 @@ export function formatDayHeading(day: string): string {
   return formatWallTime(day, 'EEEE, MMMM d')
 }
 
+/** `Sun 9:00 AM`, for a row that has a `DateTile`. */
+export function formatWeekdayTime(startsAt: string): string {
+  return formatWallTime(startsAt, 'EEE h:mm a')
+}
+
 /** `Jan 15`, `Jan 15 – 22`, or `Jan 31 – Feb 6` */
 export function formatDateRange(firstDay: string, lastDay: string): string {
   if (firstDay === lastDay) {

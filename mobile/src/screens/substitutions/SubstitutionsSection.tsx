@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { AppText } from '../../components/AppText'
 import { Card } from '../../components/Card'
 import { DateTile } from '../../components/DateTile'
 import { ListRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
 import { useHome } from '../../hooks/home'
-import { joinDetails } from '../../utils/text'
 import { formatTimeRange, formatWallTime } from '../../utils/wallTime'
 import { RequestPanel } from './RequestPanel'
 
@@ -30,12 +30,11 @@ export function SubstitutionsSection() {
           <ListRow
             leading={<DateTile date={request.startsAt} />}
             title={request.roleName}
-            subtitle={joinDetails(
-              `${formatWallTime(request.startsAt, 'EEE')} ${formatTimeRange(request.startsAt, request.endsAt)}`,
-              request.campusName,
-            )}
+            subtitle={`${formatWallTime(request.startsAt, 'EEE')} ${formatTimeRange(request.startsAt, request.endsAt)}`}
             onPress={() => navigate('Event', { eventId: request.eventId })}
-          />
+          >
+            <AppText variant="secondary">{request.campusName}</AppText>
+          </ListRow>
           <View className="px-4 pb-4">
             <RequestPanel request={request} group={group} />
           </View>
