@@ -98,18 +98,24 @@ test('a leader uploads, pins, moves and deletes a PDF', async ({ signInAs }) => 
   await omar.expectNoText('Floor plan')
 })
 
-test('an uploaded video loads in the app', async ({ signInAs }) => {
+test('a video from the photo library plays and seeks in the app', async ({ signInAs }) => {
   const omar = await signInAs('omar', { withContent: false })
   const buffer = await recordVideo(omar)
   await openLibrary(omar)
   await omar.tap('Add resource', /^Upload a video/)
-  await omar.pickFiles('Choose a file', { name: 'AED.mp4', mimeType: 'video/mp4', buffer })
+  await omar.pickFiles('Choose from Photos', { name: 'AED.mp4', mimeType: 'video/mp4', buffer })
   await omar.expectText('Uploaded')
   await omar.type('Folder', 'Training')
 
   await omar.tap('Add to Resources')
 
-  await expect(omar.page.locator('video')).toHaveJSProperty('videoWidth', 300)
+  const video = omar.page.locator('video')
+  await expect(video).toHaveJSProperty('videoWidth', 300)
+  await video.evaluate((element: HTMLVideoElement) => element.play())
+  await expect(video).toHaveJSProperty('ended', true)
+  await video.evaluate((element: HTMLVideoElement) => (element.currentTime = 0.25))
+  await expect(video).toHaveJSProperty('seeking', false)
+  await expect(video).toHaveJSProperty('currentTime', 0.25)
 })
 
 test('a link must be a web address, and its folder can be renamed', async ({ signInAs }) => {

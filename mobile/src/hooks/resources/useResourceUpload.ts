@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react'
 import { CodedError } from '../../api/errors'
 import { useDeviceServices } from '../../device/DeviceServices'
 import type { PickedDocument } from '../../device/documentPicker'
+import { pickLibraryVideo } from '../../device/videoPicker'
 import { uploadFile } from '../../services/uploads'
 import { showErrorToast } from '../../utils/toasts'
 
@@ -63,8 +64,10 @@ export function useResourceUpload(kind: 'pdf' | 'video', { onPick, onUpload }: U
     }
   }
 
-  async function pickFile(): Promise<void> {
-    const document = await documentPicker.pickDocument([...mimeTypes]).catch(showErrorToast)
+  async function pickFile(source: 'files' | 'library'): Promise<void> {
+    const selection =
+      source === 'files' ? documentPicker.pickDocument([...mimeTypes]) : pickLibraryVideo()
+    const document = await selection.catch(showErrorToast)
     if (document) {
       const pickedFile = { ...document, mediaId: randomUUID() }
       setFile(pickedFile)

@@ -3,6 +3,7 @@ export const resources = {
   addToLibrary: 'Add to Resources',
   cancelUpload: 'Cancel upload',
   chooseFile: 'Choose a file',
+  chooseFromPhotos: 'Choose from Photos',
   currentFile: 'The file that’s there now',
   deleteTitle: 'Delete “{{title}}”?',
   deleteMessage: 'It will be deleted for everyone, with the record of who is trained on it.',
@@ -13,8 +14,7 @@ export const resources = {
   emptyMember: 'Procedures and training from your leaders will appear here.',
   fileHints: {
     pdf: 'Up to 50 MB.',
-    video:
-      'MP4 or MOV, up to 500 MB. On an iPhone, save it to Files first. A video keeps any location that it was recorded with.',
+    video: 'MP4 or MOV, up to 500 MB. A video keeps any location that it was recorded with.',
   },
   fileRequired: 'Choose a file, and wait for it to finish uploading.',
   firstFolderHint: 'Name a folder to keep it in, such as Sunday procedures.',

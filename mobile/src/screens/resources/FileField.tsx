@@ -86,14 +86,26 @@ export function FileField({ control, kind, onPick }: FileFieldProps) {
           onPress={discardFile}
         />
       ) : (
-        <Button
-          isCompact
-          variant="tinted"
-          icon="cloud-upload"
-          label={t(hasFile ? 'resources.replaceFile' : 'resources.chooseFile')}
-          requiresConnection
-          onPress={pickFile}
-        />
+        <View className="gap-2">
+          {kind === 'video' && (
+            <Button
+              isCompact
+              variant="tinted"
+              icon="images"
+              label={t('resources.chooseFromPhotos')}
+              requiresConnection
+              onPress={() => pickFile('library')}
+            />
+          )}
+          <Button
+            isCompact
+            variant="tinted"
+            icon="cloud-upload"
+            label={t(hasFile ? 'resources.replaceFile' : 'resources.chooseFile')}
+            requiresConnection
+            onPress={() => pickFile('files')}
+          />
+        </View>
       )}
     </Field>
   )
