@@ -96,6 +96,17 @@ async def test_retried_create_returns_the_first_channel(team):
     assert await team.leader.post_json("/channels", body) == first_channel
 
 
+async def test_retried_create_applies_the_edited_name_and_members(team):
+    body = {"id": generate_id(), "name": "Medical", "memberIds": [team.member.id]}
+    await team.leader.post_json("/channels", body)
+
+    edited_body = {**body, "name": "Medics", "memberIds": [team.admin.id]}
+    channel = await team.leader.post_json("/channels", edited_body)
+
+    member_names = await list_names(team.leader, f"/channels/{channel['id']}/members")
+    assert (channel["name"], member_names) == ("Medics", ["Dana Whitlock", "Omar Reyes"])
+
+
 async def test_adding_members_keeps_those_already_in_the_channel(team):
     channel_id = await create_channel(team.leader, team.member)
 

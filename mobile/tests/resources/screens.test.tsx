@@ -3,6 +3,7 @@ import { openBrowserAsync } from 'expo-web-browser'
 import { Image, Linking } from 'react-native'
 
 import type { ResourceRead } from '../../src/api/generated/types.gen'
+import type { ScreenProps } from '../../src/navigation/types'
 import { EditResourceScreen } from '../../src/screens/resources/EditResourceScreen'
 import { NewResourceScreen } from '../../src/screens/resources/NewResourceScreen'
 import { ResourceScreen } from '../../src/screens/resources/ResourceScreen'
@@ -93,6 +94,24 @@ test('saving over another leader’s edit asks first', async () => {
       content: { kind: 'sop', body: 'Use the east doors.' },
     },
   })
+})
+
+test('text that was edited after a lost reply replaces the first attempt’s', async () => {
+  serveLibrary()
+  fakeServer.onPost(matchPath('/resources')).reply(201, buildResource({ body: 'First attempt' }))
+  fakeServer.onPatch().reply(200, buildResource())
+  const replace = jest.fn()
+  const Screen = ({ navigation, route }: ScreenProps<'NewResource'>) => (
+    <NewResourceScreen navigation={{ ...navigation, replace }} route={route} />
+  )
+  renderScreen(await signInAsLeader(), Screen, { kind: 'sop', folder: 'Procedures' })
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Evacuation')
+  fireEvent.changeText(screen.getByLabelText('Procedure'), 'Second attempt')
+
+  fireEvent.press(screen.getByRole('button', { name: 'Add to Resources' }))
+
+  await waitFor(() => expect(replace).toHaveBeenCalled())
+  expect(JSON.parse(fakeServer.history.patch[0].data).revision.content.body).toBe('Second attempt')
 })
 
 test('a file over the limit is refused without an upload', async () => {

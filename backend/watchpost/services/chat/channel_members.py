@@ -3,6 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 
@@ -72,13 +73,16 @@ async def remove_channel_member(
         others = [other for other in await _load_members(session, channel) if other.id != actor.id]
         if others and not any(other.role in LEADER_ROLES for other in others):
             raise LastChannelLeaderError
-    # Recipients are selected before the delete, so that the removed member is one of them.
+    await delete_channel_members(session, channel, col(ChannelMember.membership_id) == member_id)
+
+
+async def delete_channel_members(
+    session: Session, channel: Channel, member_condition: ColumnElement[bool]
+) -> None:
+    # Recipients are selected before the delete, so that the removed members are among them.
     await emit_channel_changed(session, channel)
     await session.exec(
-        delete(ChannelMember).where(
-            col(ChannelMember.channel_id) == channel.id,
-            col(ChannelMember.membership_id) == member_id,
-        )
+        delete(ChannelMember).where(col(ChannelMember.channel_id) == channel.id, member_condition)
     )
 
 

@@ -8,12 +8,16 @@ from sqlmodel import col, select
 
 from watchpost.database import Session
 from watchpost.errors import InvalidInputError
-from watchpost.models.chat import Channel, ChannelKind
+from watchpost.models.chat import Channel, ChannelKind, ChannelMember
 from watchpost.models.churches import Campus
 from watchpost.schemas.chat import ChannelCreate, ChannelRead
 from watchpost.services.actor import Actor
 from watchpost.services.chat.access import lock_custom_channel
-from watchpost.services.chat.channel_members import emit_channel_changed, insert_channel_members
+from watchpost.services.chat.channel_members import (
+    delete_channel_members,
+    emit_channel_changed,
+    insert_channel_members,
+)
 from watchpost.services.chat.summaries import list_channel_summaries, read_channel
 from watchpost.services.people import get_teammates
 from watchpost.services.records import find_retried_create
@@ -46,7 +50,15 @@ async def create_missing_channels(session: Session, church_id: UUID) -> None:
 
 
 async def create_channel(session: Session, actor: Actor, request: ChannelCreate) -> ChannelRead:
-    if not await find_retried_create(session, actor, Channel, request.id):
+    """A retry applies its own name and members, because the leader may have edited the form."""
+    member_ids = [actor.id, *request.member_ids]
+    if await find_retried_create(session, actor, Channel, request.id):
+        channel = await lock_custom_channel(session, actor, request.id)
+        channel.name = request.name
+        await delete_channel_members(
+            session, channel, col(ChannelMember.membership_id).not_in(member_ids)
+        )
+    else:
         channel = Channel(
             id=request.id,
             church_id=actor.church.id,
@@ -56,7 +68,7 @@ async def create_channel(session: Session, actor: Actor, request: ChannelCreate)
         )
         session.add(channel)
         await session.flush()
-        await insert_channel_members(session, actor, channel, [actor.id, *request.member_ids])
+    await insert_channel_members(session, actor, channel, member_ids)
     return await read_channel(session, actor, request.id)
 
 

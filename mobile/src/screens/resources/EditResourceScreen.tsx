@@ -9,6 +9,7 @@ import { useResource, useUpdateResource } from '../../hooks/resources'
 import { useAppForm } from '../../hooks/useAppForm'
 import type { ScreenProps } from '../../navigation/types'
 import { requestConfirmation } from '../../stores/confirmationStore'
+import { pickChangedFields } from '../../utils/changedFields'
 import { ResourceFields } from './ResourceFields'
 import {
   buildContent,
@@ -52,13 +53,11 @@ function EditResourceForm({ opened, latest }: { opened: ResourceRead; latest: Re
   }
 
   async function saveChanges(values: ResourceFormValues): Promise<void> {
-    const { content, requiresRetraining } = values
+    const { title, folder, isPinned, content, requiresRetraining } = values
     const isRevised = content !== initialValues.content || requiresRetraining
     if (isRevised && latest.version !== opened.version && !(await confirmOverwrite())) {
       return
     }
-    const pickIfChanged = <Name extends keyof ResourceFormValues>(name: Name) =>
-      values[name] === initialValues[name] ? undefined : values[name]
     const revision = {
       baseVersion: latest.version,
       requiresRetraining,
@@ -67,9 +66,7 @@ function EditResourceForm({ opened, latest }: { opened: ResourceRead; latest: Re
     await updateResource.submit({
       path: { resource_id: opened.id },
       body: {
-        title: pickIfChanged('title'),
-        folder: pickIfChanged('folder'),
-        isPinned: pickIfChanged('isPinned'),
+        ...pickChangedFields({ title, folder, isPinned }, initialValues),
         revision: isRevised ? revision : undefined,
       },
     })
