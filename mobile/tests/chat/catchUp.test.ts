@@ -59,6 +59,14 @@ test('a conversation that is far behind restarts from the newest page', async ()
   expect((await syncConversation(services)).messages).toEqual(server.messages.slice(-40))
 })
 
+test('a conversation that is ahead of a restored server restarts from the newest page', async () => {
+  const { services } = await loadConversation(5)
+  const restoredServer = new FakeChatServer(2)
+  restoredServer.connect(services)
+
+  expect((await syncConversation(services)).messages).toEqual(restoredServer.messages)
+})
+
 test('older pages load without a hole while the persisted copy stays one page', async () => {
   const { server, queryClient } = await loadConversation(100)
 

@@ -98,6 +98,10 @@ async function syncConversation(
   for (let pageCount = 0; conversation && pageCount < MAX_CATCH_UP_PAGE_COUNT; pageCount++) {
     const request = { channelId, afterRevision: conversation.revision }
     const { items, revision, hasMore } = await emitClientEvent(socket, 'join', request)
+    // The server was restored from a backup, so the loaded messages no longer match its own.
+    if (revision < request.afterRevision) {
+      break
+    }
     conversation = updateConversation(queryClient, channelId, (current) =>
       // A page of history may have moved the cursor back during the request.
       mergeMessages(current, items, current.revision < request.afterRevision ? 0 : revision),
