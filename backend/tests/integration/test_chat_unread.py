@@ -60,7 +60,7 @@ async def test_reading_on_one_phone_clears_the_count_on_another(team, sockets, c
 
     await mark_read(team.member, channel_id, 1)
 
-    state = await second_phone.wait_for_event("channel:state")
+    state = await second_phone.wait_for_event("unread")
     assert (state["id"], state["lastReadSequence"], state["unreadCount"]) == (channel_id, 1, 0)
 
 

@@ -123,17 +123,10 @@ class MessageDeleted(ServerEvent, MessageRead):
     event_name = "message:deleted"
 
 
-class UnreadAdded(ServerEvent):
-    """One payload for the whole channel. Everyone but the sender adds one to their count."""
+class ChannelStateChanged(ServerEvent, ChannelRead):
+    """The recipient's unread count, after they read, muted or unmuted the channel on any phone.
+
+    A send does not emit it: the app counts each `message:new`, which halves the fan-out.
+    """
 
     event_name = "unread"
-
-    channel_id: UUID
-    sequence: int
-    sender_id: UUID
-
-
-class ChannelStateChanged(ServerEvent, ChannelRead):
-    """The recipient read, muted or unmuted the channel on one of their phones."""
-
-    event_name = "channel:state"

@@ -8,7 +8,7 @@ import { ConversationScreen } from '../../src/screens/chat/ConversationScreen'
 import type { AppServices } from '../../src/services/appServices'
 import { renderScreen } from '../support/renderScreen'
 import { launchServices, signIn } from '../support/services'
-import { CHANNEL_ID, FakeChatServer, receiveEvent, receiveMessage, SELF } from './fakeChatServer'
+import { CHANNEL_ID, FakeChatServer, receiveEvent, SELF } from './fakeChatServer'
 
 const mockRenderedBodies: string[] = []
 
@@ -56,7 +56,7 @@ test('a new message renders only its own row', async () => {
   await findMessage('Message 3')
   mockRenderedBodies.length = 0
 
-  act(() => receiveMessage(services, server.addMessage()))
+  act(() => receiveEvent(services, 'message:new', server.addMessage()))
 
   await findMessage('Message 4')
   await waitFor(() => expect(server.lastReadSequence).toBe(4))
@@ -68,7 +68,7 @@ test('an event after a missed one fetches the missed message', async () => {
   const services = await openScreen(server, LiveConversation)
   const [, laterMessage] = server.addMessages(2)
 
-  act(() => receiveMessage(services, laterMessage))
+  act(() => receiveEvent(services, 'message:new', laterMessage))
 
   expect(await findMessage('Message 2')).toBeOnTheScreen()
 })
@@ -88,7 +88,7 @@ test('a message is marked read only once the app is in the foreground', async ()
   const services = await openScreen(server, LiveConversation)
   act(() => focusManager.setFocused(false))
 
-  act(() => receiveMessage(services, server.addMessage()))
+  act(() => receiveEvent(services, 'message:new', server.addMessage()))
   await findMessage('Message 1')
   expect(services.queryClient.getMutationCache().getAll()).toEqual([])
   act(() => focusManager.setFocused(true))
@@ -125,9 +125,9 @@ test('the unread count ignores a repeated event and the member’s own message',
   const message = server.addMessage()
 
   act(() => {
-    receiveMessage(services, message)
-    receiveMessage(services, message)
-    receiveMessage(services, server.addMessage({ sender: SELF }))
+    receiveEvent(services, 'message:new', message)
+    receiveEvent(services, 'message:new', message)
+    receiveEvent(services, 'message:new', server.addMessage({ sender: SELF }))
   })
 
   expect(await screen.findByLabelText(/^Main Campus, 1 unread, You: Message 2/)).toBeOnTheScreen()
@@ -147,7 +147,7 @@ test('reading on another phone clears the unread count', async () => {
   const services = await openScreen(server, LiveChannels)
   server.lastReadSequence = 2
 
-  act(() => receiveEvent(services, 'channel:state', server.getChannel()))
+  act(() => receiveEvent(services, 'unread', server.getChannel()))
 
   expect(await screen.findByLabelText(/^Main Campus, Omar: Message 2/)).toBeOnTheScreen()
 })

@@ -9,14 +9,8 @@ from watchpost.models.chat import Channel, Message, MessageStatus
 from watchpost.models.churches import Campus
 from watchpost.models.media import MediaPurpose
 from watchpost.models.members import Membership
-from watchpost.realtime.emit import emit_to_devices, emit_to_members, list_device_session_ids
-from watchpost.schemas.chat import (
-    MessageCreate,
-    MessageCreated,
-    MessageDeleted,
-    MessageRead,
-    UnreadAdded,
-)
+from watchpost.realtime.emit import emit_to_members
+from watchpost.schemas.chat import MessageCreate, MessageCreated, MessageDeleted, MessageRead
 from watchpost.services.actor import Actor
 from watchpost.services.audit import record_audit_entry
 from watchpost.services.chat.access import build_member_condition, can_remove_messages, get_channel
@@ -58,10 +52,8 @@ async def send_message(session: Session, actor: Actor, request: MessageCreate) -
         message.photo_width, message.photo_height = photo.width, photo.height
 
     sent_message = build_message(actor, message, sender)
-    recipient_ids = await list_device_session_ids(session, build_member_condition(channel.id))
-    emit_to_devices(session, recipient_ids, MessageCreated(**dict(sent_message)))
-    unread = UnreadAdded(channel_id=channel.id, sequence=message.sequence, sender_id=actor.id)
-    emit_to_devices(session, recipient_ids, unread)
+    event = MessageCreated(**dict(sent_message))
+    await emit_to_members(session, event, build_member_condition(channel.id))
 
     session.add(message)
     channel.last_sequence, channel.last_revision = message.sequence, message.revision

@@ -19,6 +19,7 @@ import { showErrorToast } from '../../utils/toasts'
 import { useOutboxEntries } from '../outbox'
 import { useApiMutation } from '../useApiMutation'
 import { useAppServices } from '../useAppServices'
+import { useMembership } from '../useMembership'
 
 export type PendingEntry = OutboxEntry<PendingMessage>
 
@@ -71,8 +72,12 @@ export function useSendMessage(channelId: string) {
 
 export function useDeleteMessage() {
   const queryClient = useQueryClient()
+  const membership = useMembership()
   return useApiMutation(
-    { ...deleteMessageMutation(), onSuccess: (message) => applyMessage(queryClient, message) },
+    {
+      ...deleteMessageMutation(),
+      onSuccess: (message) => applyMessage(queryClient, message, membership.id),
+    },
     [],
   )
 }

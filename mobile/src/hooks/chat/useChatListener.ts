@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 
-import { applyChannelState, applyMessage, applyUnread } from '../../services/chat/channelCache'
+import { applyChannelState, applyMessage } from '../../services/chat/channelCache'
 import {
   buildConversationOptions,
   getConversation,
@@ -22,10 +22,9 @@ export function useChatListener(): void {
   const membership = useMembership()
   const { data: channels } = useChannels()
 
-  useSocketEvent('message:new', (message) => applyMessage(queryClient, message))
-  useSocketEvent('message:deleted', (message) => applyMessage(queryClient, message))
-  useSocketEvent('unread', (event) => applyUnread(queryClient, event, membership.id))
-  useSocketEvent('channel:state', (state) => applyChannelState(queryClient, state))
+  useSocketEvent('message:new', (message) => applyMessage(queryClient, message, membership.id))
+  useSocketEvent('message:deleted', (message) => applyMessage(queryClient, message, membership.id))
+  useSocketEvent('unread', (state) => applyChannelState(queryClient, state))
   useSocketEvent('connect', () => refreshConversations(queryClient))
 
   useEffect(() => {

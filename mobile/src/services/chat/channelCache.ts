@@ -2,37 +2,33 @@
 import type { QueryClient } from '@tanstack/react-query'
 
 import { listChannelsQueryKey } from '../../api/generated/@tanstack/react-query.gen'
-import type { ChannelRead, MessageRead, UnreadAdded } from '../../api/generated/types.gen'
+import type { ChannelRead, MessageRead } from '../../api/generated/types.gen'
 import { applyMessageToConversation } from './conversationCache'
 import { refetchAfterEvent } from './refetchAfterEvent'
 
 const MAX_UNREAD_COUNT = 100
 
 /** Applies a sent or deleted message, from an event or from the response to one's own change. */
-export function applyMessage(queryClient: QueryClient, message: MessageRead): void {
+export function applyMessage(
+  queryClient: QueryClient,
+  message: MessageRead,
+  memberId: string,
+): void {
   applyMessageToConversation(queryClient, message)
   updateChannel(queryClient, message.channelId, (channel) => {
     if (message.revision <= channel.lastRevision) {
       return channel
     }
     // Only the server knows how a deletion or a missed change affects the unread count.
-    const isNextSend = message.status === 'visible' && message.revision === channel.lastRevision + 1
-    return isNextSend ? { ...channel, lastMessage: message, lastRevision: message.revision } : null
-  })
-}
-
-export function applyUnread(queryClient: QueryClient, event: UnreadAdded, memberId: string): void {
-  updateChannel(queryClient, event.channelId, (channel) => {
-    if (event.sequence <= channel.lastSequence) {
-      return channel
-    }
-    if (event.sequence > channel.lastSequence + 1) {
+    if (message.status !== 'visible' || message.revision > channel.lastRevision + 1) {
       return null
     }
-    const unreadCount = channel.unreadCount + (event.senderId === memberId ? 0 : 1)
+    const unreadCount = channel.unreadCount + (message.sender.id === memberId ? 0 : 1)
     return {
       ...channel,
-      lastSequence: event.sequence,
+      lastMessage: message,
+      lastSequence: message.sequence,
+      lastRevision: message.revision,
       unreadCount: Math.min(unreadCount, MAX_UNREAD_COUNT),
     }
   })

@@ -29,7 +29,7 @@ export const SEND_MESSAGE: OutboxOperation<PendingMessage> = {
     }
     const request = { ...message, photoId: photo?.mediaId }
     const sentMessage = await emitClientEvent(services.socket, 'message:send', request)
-    applyMessage(services.queryClient, sentMessage)
+    applyMessage(services.queryClient, sentMessage, sentMessage.sender.id)
     deletePendingPhoto(services, photo)
   },
 }
