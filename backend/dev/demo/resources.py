@@ -10,7 +10,6 @@ from watchpost.database import Session
 from watchpost.models.media import MediaPurpose
 from watchpost.models.resources import Resource, ResourceAcknowledgement, ResourceKind
 from watchpost.services.media import attach_media, store_media
-from watchpost.services.resources.editing import index_resource
 
 EMERGENCY_FOLDER = "Emergency protocols"
 ROUTINE_FOLDER = "Sunday procedures"
@@ -59,7 +58,7 @@ def _build_resource(
     team: DemoTeam, folder: str, title: str, kind: ResourceKind, **content: Any
 ) -> Resource:
     author_id, created_at = team.people["dana"].id, team.get_instant(-45, 10)
-    resource = Resource(
+    return Resource(
         church_id=team.church.id,
         created_by_id=author_id,
         created_at=created_at,
@@ -71,8 +70,6 @@ def _build_resource(
         is_pinned=folder == EMERGENCY_FOLDER,
         **content,
     )
-    index_resource(resource)
-    return resource
 
 
 async def _store_pdf(session: Session, team: DemoTeam) -> UUID:

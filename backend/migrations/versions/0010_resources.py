@@ -2,7 +2,6 @@
 
 import sqlalchemy as sa
 from alembic import op
-from sqlalchemy.dialects import postgresql
 
 revision = "0010"
 down_revision = "0009"
@@ -21,8 +20,6 @@ def create_tables() -> None:
         sa.Column("created_by_id", sa.Uuid(), nullable=True),
         sa.Column("folder", sa.String(), nullable=False),
         sa.Column("title", sa.String(), nullable=False),
-        sa.Column("sort_key", sa.String(), nullable=False),
-        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
         sa.Column(
             "kind", sa.Enum("SOP", "PDF", "VIDEO", "LINK", name="resourcekind"), nullable=False
         ),
@@ -58,18 +55,7 @@ def create_tables() -> None:
         sa.UniqueConstraint("media_id", name=op.f("uq_resource_media_id")),
     )
     op.create_index(
-        op.f("ix_resource_church_id_folder_sort_key_id"),
-        "resource",
-        ["church_id", "folder", "sort_key", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_resource_search_vector"),
-        "resource",
-        ["search_vector"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_with={"fastupdate": "off"},
+        op.f("ix_resource_church_id_folder"), "resource", ["church_id", "folder"], unique=False
     )
     op.create_table(
         "resource_acknowledgement",

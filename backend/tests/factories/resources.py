@@ -45,6 +45,10 @@ async def create_resource(client: ApiClient, **overrides: Any) -> dict[str, Any]
     return await client.post_json("/resources", build_resource(**overrides))
 
 
+async def list_resources(client: ApiClient) -> list[dict[str, Any]]:
+    return (await client.get_json("/resources/offline"))["resources"]
+
+
 async def revise_resource(
     client: ApiClient, resource: dict[str, Any], content: dict[str, str], **options: bool
 ) -> dict[str, Any]:

@@ -7,7 +7,6 @@ from sqlmodel import Field, SQLModel
 
 from watchpost.clock import get_now
 from watchpost.models.base import ChurchRecord
-from watchpost.models.search import build_search_field, build_search_index
 
 
 class ResourceKind(StrEnum):
@@ -19,8 +18,7 @@ class ResourceKind(StrEnum):
 
 class Resource(ChurchRecord, table=True):
     __table_args__ = (
-        Index(None, "church_id", "folder", "sort_key", "id"),
-        build_search_index(),
+        Index(None, "church_id", "folder"),
         CheckConstraint("(kind = 'SOP') = (body IS NOT NULL)", name="sop_has_body"),
         CheckConstraint("(kind = 'LINK') = (url IS NOT NULL)", name="link_has_url"),
         CheckConstraint("(kind IN ('PDF', 'VIDEO')) = (media_id IS NOT NULL)", name="has_file"),
@@ -30,9 +28,6 @@ class Resource(ChurchRecord, table=True):
     # A folder is only this name, so it exists for as long as it holds a resource.
     folder: str
     title: str
-    # The case-folded title, so that the order is case-insensitive under every collation.
-    sort_key: str = ""
-    search_vector: str = build_search_field()
     kind: ResourceKind
     # Markdown.
     body: str | None = None

@@ -2,16 +2,14 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from watchpost.routes.dependencies import LeaderActor, MemberActor, PageQuery, Transaction
-from watchpost.schemas.base import Name, Page, SearchText, Topic
+from watchpost.routes.dependencies import LeaderActor, MemberActor, Transaction
+from watchpost.schemas.base import Topic
 from watchpost.schemas.resources import (
     OfflineResourcesRead,
     ResourceAcknowledgementCreate,
     ResourceCreate,
     ResourceFolderRename,
-    ResourceLibraryRead,
     ResourceRead,
-    ResourceSummaryRead,
     ResourceTrainingRead,
     ResourceUpdate,
     TrainingRead,
@@ -21,26 +19,10 @@ from watchpost.services.resources import editing, queries, training
 router = APIRouter(prefix="/resources", tags=[Topic.RESOURCES])
 
 
-@router.get("/library")
-async def get_resource_library(session: Transaction, actor: MemberActor) -> ResourceLibraryRead:
-    return await queries.read_library(session, actor)
-
-
 @router.get("/offline")
-async def get_offline_resources(session: Transaction, actor: MemberActor) -> OfflineResourcesRead:
+async def read_offline_resources(session: Transaction, actor: MemberActor) -> OfflineResourcesRead:
+    """The whole library, by title. The app lists, searches and opens resources from its copy."""
     return await queries.read_offline_resources(session, actor)
-
-
-@router.get("")
-async def list_resources(
-    session: Transaction,
-    actor: MemberActor,
-    page: PageQuery,
-    folder: Name | None = None,
-    search: SearchText = "",
-) -> Page[ResourceSummaryRead]:
-    """Sorted by title. `search` matches titles and the text of SOPs."""
-    return await queries.list_resources(session, actor, folder, search, page)
 
 
 @router.post("", status_code=201)
@@ -55,11 +37,6 @@ async def rename_resource_folder(
     session: Transaction, actor: LeaderActor, body: ResourceFolderRename
 ) -> None:
     await editing.rename_folder(session, actor, body)
-
-
-@router.get("/{resource_id}")
-async def get_resource(session: Transaction, actor: MemberActor, resource_id: UUID) -> ResourceRead:
-    return await queries.read_resource(session, actor, resource_id)
 
 
 @router.patch("/{resource_id}")
@@ -90,7 +67,7 @@ async def withdraw_resource_acknowledgement(
 
 
 @router.get("/{resource_id}/training")
-async def get_resource_training(
+async def read_resource_training(
     session: Transaction, actor: LeaderActor, resource_id: UUID
 ) -> ResourceTrainingRead:
     return await training.read_team_training(session, actor, resource_id)

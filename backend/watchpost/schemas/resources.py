@@ -88,18 +88,6 @@ class TrainingRead(Schema):
     trained_at: datetime | None
 
 
-class ResourceSummaryRead(Schema):
-    id: UUID
-    folder: str
-    title: str
-    kind: ResourceKind
-    is_pinned: bool
-    version: int
-    updated_at: datetime
-    # The caller's own.
-    training: TrainingRead
-
-
 class ResourceFileRead(Schema):
     media_id: UUID
     # A path on the API, which needs the session token.
@@ -108,39 +96,30 @@ class ResourceFileRead(Schema):
     byte_count: int
 
 
-class ResourceRead(ResourceSummaryRead):
+class ResourceRead(Schema):
     """Exactly one of `body`, `url` and `file` is present."""
 
+    id: UUID
+    folder: str
+    title: str
+    kind: ResourceKind
+    is_pinned: bool
+    version: int
     body: str | None
     url: str | None
     file: ResourceFileRead | None
+    updated_at: datetime
     updated_by: PersonRead
+    # The caller's own.
+    training: TrainingRead
     can_edit: bool
-
-
-class ResourceFolderRead(Schema):
-    name: str
-    resource_count: int
-    # The resources on which the caller's state is `trained`.
-    trained_count: int
-
-
-class ResourceLibraryRead(Schema):
-    pinned: list[ResourceSummaryRead]
-    folders: list[ResourceFolderRead]
-    can_edit: bool
-
-
-class OfflineFileRead(ResourceFileRead):
-    resource_id: UUID
-    version: int
 
 
 class OfflineResourcesRead(Schema):
     """`resources` holds every resource. `files` holds the pinned PDFs, to download and keep."""
 
     resources: list[ResourceRead]
-    files: list[OfflineFileRead]
+    files: list[ResourceFileRead]
 
 
 class MemberTrainingRead(TrainingRead):

@@ -1,15 +1,12 @@
 from tests.access.table import Call, Level, add_row, add_static_row
 from tests.factories.resources import build_resource, create_resource
 
-add_static_row("get_resource_library", Level.MEMBER)
-add_static_row("get_offline_resources", Level.MEMBER)
-add_static_row("list_resources", Level.MEMBER)
+add_static_row("read_offline_resources", Level.MEMBER)
 add_static_row("create_resource", Level.LEADER, Call(json=build_resource()))
 
 
-@add_row("get_resource", Level.MEMBER, is_scoped=True)
 @add_row("delete_resource", Level.LEADER, is_scoped=True)
-@add_row("get_resource_training", Level.LEADER, is_scoped=True)
+@add_row("read_resource_training", Level.LEADER, is_scoped=True)
 @add_row("withdraw_resource_acknowledgement", Level.MEMBER, is_scoped=True)
 async def arrange_resource(team, _owner):
     return Call(path=((await create_resource(team.leader))["id"],))

@@ -29,7 +29,6 @@ from watchpost.services.media import attach_media, detach_media
 from watchpost.services.records import acquire_lock, find_retried_create, get_record
 from watchpost.services.resources.queries import build_resource_read
 from watchpost.services.resources.training import create_retraining_alerts
-from watchpost.services.search import build_search_vector
 
 # Bounds the responses that cover the whole library.
 MAX_RESOURCE_COUNT = 1000
@@ -165,14 +164,7 @@ def _build_content_fields(content: ResourceContent) -> dict[str, object]:
     }
 
 
-def index_resource(resource: Resource) -> None:
-    """Derive the sort key and the search vector from the resource's text."""
-    resource.sort_key = resource.title.casefold()
-    resource.search_vector = build_search_vector(resource.title, resource.body or "")
-
-
 async def _save_resource(session: Session, actor: Actor, resource: Resource) -> ResourceRead:
-    index_resource(resource)
     session.add(resource)
     await emit_data_changed(session, actor.church.id, Topic.RESOURCES)
     return await build_resource_read(session, actor, resource)

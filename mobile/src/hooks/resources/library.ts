@@ -1,7 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query'
 
 import { CodedError } from '../../api/errors'
-import { getOfflineResourcesOptions } from '../../api/generated/@tanstack/react-query.gen'
+import { readOfflineResourcesOptions } from '../../api/generated/@tanstack/react-query.gen'
 import type {
   OfflineResourcesRead,
   ResourceFileRead,
@@ -16,7 +16,7 @@ import { loadPdf } from '../../services/resources/offlineCopy'
 const LIBRARY_TIMEOUT_MS = 60_000
 
 export function buildLibraryOptions() {
-  return getOfflineResourcesOptions({ timeout: LIBRARY_TIMEOUT_MS })
+  return readOfflineResourcesOptions({ timeout: LIBRARY_TIMEOUT_MS })
 }
 
 export function buildPdfOptions(fileStore: FileStore, file: ResourceFileRead) {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 
-import { getResourceTrainingOptions } from '../../api/generated/@tanstack/react-query.gen'
+import { readResourceTrainingOptions } from '../../api/generated/@tanstack/react-query.gen'
 
 export function useTeamTraining(resourceId: string) {
-  return useQuery(getResourceTrainingOptions({ path: { resource_id: resourceId } }))
+  return useQuery(readResourceTrainingOptions({ path: { resource_id: resourceId } }))
 }

@@ -1,7 +1,8 @@
 import { useQueries, useQuery } from '@tanstack/react-query'
-import { useEffect, useRef } from 'react'
+import { useEffect, useState } from 'react'
 
 import { readOfflineCopy, writeOfflineCopy } from '../../services/resources/offlineCopy'
+import { createSerialQueue } from '../../services/serialQueue'
 import { useAppServices } from '../useAppServices'
 import { buildLibraryOptions, buildPdfOptions } from './library'
 
@@ -11,7 +12,7 @@ export function useOfflineResourceSync(): void {
   const { device, queryClient } = services
   const { data: library, dataUpdatedAt } = useQuery(buildLibraryOptions())
   const isFromServer = dataUpdatedAt > 0
-  const lastWriteRef = useRef(Promise.resolve())
+  const [runInOrder] = useState(createSerialQueue)
 
   useQueries({
     queries: (library?.files ?? []).map((file) => buildPdfOptions(device.fileStore, file)),
@@ -32,9 +33,7 @@ export function useOfflineResourceSync(): void {
 
   useEffect(() => {
     if (library && isFromServer) {
-      lastWriteRef.current = lastWriteRef.current
-        .then(() => writeOfflineCopy(services, library))
-        .catch(device.crashReporter.reportError)
+      runInOrder(() => writeOfflineCopy(services, library)).catch(device.crashReporter.reportError)
     }
-  }, [device, isFromServer, library, services])
+  }, [device, isFromServer, library, runInOrder, services])
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { ResourceFolderRead, ResourceRead } from '../../api/generated/types.gen'
+import type { ResourceRead } from '../../api/generated/types.gen'
 import { Card } from '../../components/Card'
 import { IconButton } from '../../components/IconButton'
 import { IconTile } from '../../components/IconTile'
@@ -13,12 +13,12 @@ import { useSearchText } from '../../hooks/paging'
 import { useResources } from '../../hooks/resources'
 import { useMembership } from '../../hooks/useMembership'
 import type { ScreenProps } from '../../navigation/types'
-import { listFolders, searchResources } from '../../services/resources/library'
+import { listFolders, type ResourceFolder, searchResources } from '../../services/resources/library'
 import { joinDetails } from '../../utils/text'
 import { AddResourceSheet } from './AddResourceSheet'
 import { ResourceRow } from './ResourceRow'
 
-type LibraryItem = ResourceRead | (ResourceFolderRead & { id: string })
+type LibraryItem = ResourceRead | (ResourceFolder & { id: string })
 
 function listItems(resources: ResourceRead[], search: string): LibraryItem[] {
   if (search) {

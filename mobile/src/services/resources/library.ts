@@ -1,7 +1,14 @@
-import type { ResourceFolderRead, ResourceRead } from '../../api/generated/types.gen'
+import type { ResourceRead } from '../../api/generated/types.gen'
 import { foldText } from '../../utils/text'
 
-export function listFolders(resources: ResourceRead[]): ResourceFolderRead[] {
+export interface ResourceFolder {
+  name: string
+  resourceCount: number
+  /** The resources that the member is trained on. */
+  trainedCount: number
+}
+
+export function listFolders(resources: ResourceRead[]): ResourceFolder[] {
   const names = [...new Set(resources.map(({ folder }) => folder))]
   return names
     .sort((a, b) => a.localeCompare(b))
