@@ -57,6 +57,7 @@ module.exports = {
     ['expo-secure-store', { configureAndroidBackup: false }],
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
+    require('./plugins/withDocumentsExcludedFromBackup'),
     require('./plugins/withRecentsScreenshotDisabled'),
   ],
 }
