@@ -5,6 +5,7 @@ import type { Tone } from '../theme/tokens'
 import { useTheme } from '../theme/useTheme'
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement'
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   info: 'information-circle',
@@ -23,6 +24,7 @@ interface NoticeProps extends PropsWithChildren {
 /** A message on a tinted fill. `children`, such as a Retry button, show under it. */
 export function Notice({ message, tone = 'info', icon, children }: NoticeProps) {
   const { colors } = useTheme()
+  useVoiceOverAnnouncement(tone === 'danger' ? message : undefined)
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

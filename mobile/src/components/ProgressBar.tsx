@@ -11,6 +11,7 @@ export function ProgressBar({ fraction, accessibilityLabel }: ProgressBarProps) 
   return (
     <View
       role="progressbar"
+      accessible
       aria-label={accessibilityLabel}
       aria-valuemin={0}
       aria-valuemax={100}

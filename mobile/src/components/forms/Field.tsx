@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { AppText } from '../AppText'
 import { Icon } from '../Icon'
+import { useVoiceOverAnnouncement } from '../useVoiceOverAnnouncement'
 import { ScrollToFieldContext } from './FormScrollView'
 
 /** The props of every form field. */
@@ -26,6 +27,7 @@ interface FieldFrameProps extends PropsWithChildren {
 export function Field({ label, hint, error, focusRef, children }: FieldFrameProps) {
   const viewRef = useRef<View>(null)
   const scrollToField = use(ScrollToFieldContext)
+  useVoiceOverAnnouncement(error && `${label}: ${error}`)
   useImperativeHandle(focusRef, () => ({
     focus: () => viewRef.current && scrollToField(viewRef.current),
   }))

@@ -1,7 +1,8 @@
 import { createContext, type PropsWithChildren, useCallback, useRef } from 'react'
-import { ScrollView, View } from 'react-native'
+import { type ScrollView, View } from 'react-native'
 
 import { GUTTER } from '../../theme/tokens'
+import { KeyboardScrollView } from '../layouts/KeyboardScrollView'
 
 /** Scrolls a field to the top of its form. */
 export const ScrollToFieldContext = createContext<(field: View) => void>(() => {})
@@ -19,10 +20,10 @@ export function FormScrollView({ children }: PropsWithChildren) {
   }, [])
 
   return (
-    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+    <KeyboardScrollView ref={scrollViewRef}>
       <View ref={contentRef} collapsable={false} className="gap-3 p-4">
         <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
       </View>
-    </ScrollView>
+    </KeyboardScrollView>
   )
 }

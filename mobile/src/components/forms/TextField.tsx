@@ -44,7 +44,7 @@ export function TextField<Values extends FieldValues>({
         className={clsx(input.multiline && 'max-h-[220px] min-h-[120px]', className)}
         {...input}
       />
-      {characterLimit && (
+      {characterLimit !== undefined && (
         <AppText
           variant="caption"
           color={text.length > characterLimit ? 'danger' : 'secondary'}

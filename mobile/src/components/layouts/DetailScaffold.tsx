@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react'
-import { ScrollView, type ScrollViewProps } from 'react-native'
+import type { ScrollViewProps } from 'react-native'
 
 import { type QueryState, QueryView } from '../states/QueryView'
 import type { SkeletonShape } from '../states/Skeleton'
+import { KeyboardScrollView } from './KeyboardScrollView'
 import { ScreenFrame, type ScreenFrameProps, useContentPadding } from './ScreenFrame'
 import { useRefreshControl } from './useRefreshControl'
 
@@ -15,13 +16,12 @@ export function ScrollScaffold({ refreshControl, children, ...frame }: ScrollSca
   const padding = useContentPadding(Boolean(frame.footer))
   return (
     <ScreenFrame {...frame}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <KeyboardScrollView
         refreshControl={refreshControl}
         contentContainerStyle={{ ...padding, gap: 12 }}
       >
         {children}
-      </ScrollView>
+      </KeyboardScrollView>
     </ScreenFrame>
   )
 }

@@ -1,16 +1,42 @@
-import { useEffect, useId } from 'react'
+import { type PropsWithChildren, useEffect, useId, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { AccessibilityInfo, Keyboard, Platform, ScrollView, View } from 'react-native'
 
 import { answerConfirmation, useConfirmationStore } from '../../stores/confirmationStore'
 import { AppText } from '../AppText'
 import { Button } from '../Button'
 import { Overlay } from './Overlay'
 
-/**
- * Draws the dialog of `requestConfirmation`. The newest host does, because iOS can present a modal
- * over an open sheet only from inside that sheet.
- */
+type DialogProps = PropsWithChildren<{ title: string; onClose: () => void }>
+
+function ModalDialog({ title, ...props }: DialogProps) {
+  return <Overlay isVisible accessibilityLabel={title} {...props} />
+}
+
+function InlineDialog({ onClose, children }: DialogProps) {
+  const viewRef = useRef<View>(null)
+  useEffect(() => Keyboard.dismiss(), [])
+  return (
+    <View
+      ref={viewRef}
+      aria-modal
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+      onLayout={() =>
+        viewRef.current && AccessibilityInfo.sendAccessibilityEvent(viewRef.current, 'focus')
+      }
+      className="absolute inset-0"
+    >
+      {children}
+    </View>
+  )
+}
+
+// iOS ignores a request to present or dismiss a modal during another one's transition, and a
+// confirmation often follows or closes a sheet. So there it is a plain view.
+const Dialog = Platform.OS === 'ios' ? InlineDialog : ModalDialog
+
+/** Draws the dialog of `requestConfirmation`. The newest host does: an open sheet has its own. */
 export function ConfirmationHost() {
   const { t } = useTranslation()
   const hostId = useId()
@@ -30,7 +56,7 @@ export function ConfirmationHost() {
     return null
   }
   return (
-    <Overlay isVisible accessibilityLabel={request.title} onClose={() => answerConfirmation(false)}>
+    <Dialog title={request.title} onClose={() => answerConfirmation(false)}>
       <ScrollView
         className="bg-scrim"
         contentContainerClassName="grow items-center justify-center px-6 py-16"
@@ -54,6 +80,6 @@ export function ConfirmationHost() {
           />
         </View>
       </ScrollView>
-    </Overlay>
+    </Dialog>
   )
 }

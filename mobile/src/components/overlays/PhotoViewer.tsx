@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from '../IconButton'
 import { RemoteImage } from '../RemoteImage'
 import { Overlay } from './Overlay'
+import { ToastHost } from './ToastHost'
 
 interface PhotoViewerProps {
   /** As `RemoteImage` takes it. Null closes the viewer. */
@@ -23,7 +24,7 @@ export function PhotoViewer({ path, cachePolicy = 'memory', onClose }: PhotoView
   const insets = useSafeAreaInsets()
   return (
     <Overlay isVisible={path !== null} accessibilityLabel={t('photos.photo')} onClose={onClose}>
-      <View className="flex-1 overflow-hidden bg-black">
+      <View className="flex-1 overflow-hidden bg-black" onAccessibilityEscape={onClose}>
         {path && <ZoomablePhoto path={path} cachePolicy={cachePolicy} />}
         <View className="absolute right-3 rounded-full bg-scrim" style={{ top: insets.top + 12 }}>
           <IconButton
@@ -34,6 +35,7 @@ export function PhotoViewer({ path, cachePolicy = 'memory', onClose }: PhotoView
           />
         </View>
       </View>
+      {path !== null && <ToastHost />}
     </Overlay>
   )
 }

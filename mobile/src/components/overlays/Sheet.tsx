@@ -1,12 +1,13 @@
 import { clsx } from 'clsx'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { AppText } from '../AppText'
 import { IconButton } from '../IconButton'
+import { KeyboardScrollView } from '../layouts/KeyboardScrollView'
 import { ConfirmationHost } from './ConfirmationHost'
 import { Overlay } from './Overlay'
 import { ToastHost } from './ToastHost'
@@ -43,8 +44,12 @@ export function Sheet({
       onClose={onClose}
       onDismiss={props.onDismiss}
     >
-      <View className="flex-1 bg-scrim">
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <View className="flex-1 bg-scrim" onAccessibilityEscape={onClose}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={{ flex: 1 }}
+        >
           <View
             aria-hidden
             onStartShouldSetResponder={() => true}
@@ -69,13 +74,12 @@ export function Sheet({
             {hasList ? (
               <View className="flex-1">{children}</View>
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
+              <KeyboardScrollView
                 className="grow-0"
                 contentContainerClassName="gap-4 px-4 pb-4 pt-1"
               >
                 {children}
-              </ScrollView>
+              </KeyboardScrollView>
             )}
             {props.footer ? <View className="gap-2 px-4 pb-4 pt-2">{props.footer}</View> : null}
           </View>
