@@ -5,7 +5,6 @@ import { create } from 'zustand'
 import { confirmDiscardChanges } from '../../src/components/forms/confirmDiscardChanges'
 import { ActionSheet } from '../../src/components/overlays/ActionSheet'
 import { Sheet } from '../../src/components/overlays/Sheet'
-import { answerConfirmation } from '../../src/stores/confirmationStore'
 import { renderScreen } from '../support/renderScreen'
 import { launchServices } from '../support/services'
 
@@ -29,10 +28,7 @@ function NestedSheets() {
   )
 }
 
-beforeEach(() => {
-  useIsVisible.setState(true)
-  answerConfirmation(false)
-})
+beforeEach(() => useIsVisible.setState(true))
 
 test('a confirmation over a sheet is a second modal only on Android', async () => {
   renderScreen(await launchServices(), SingleSheet)

@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query'
 import { configure } from '@testing-library/react-native'
 
 import '../../src/i18n'
+import { useConfirmationStore } from '../../src/stores/confirmationStore'
 import { useConnectivityStore } from '../../src/stores/connectivityStore'
 import { useSessionStore } from '../../src/stores/sessionStore'
 import { fakeServer } from './fakeServer'
@@ -42,6 +43,7 @@ configure({ asyncUtilTimeout: 20_000 })
 beforeEach(async () => {
   fakeServer.reset()
   onlineManager.setOnline(true)
+  useConfirmationStore.setState({ request: null })
   useConnectivityStore.setState(useConnectivityStore.getInitialState())
   useSessionStore.setState(useSessionStore.getInitialState())
   await AsyncStorage.clear()
