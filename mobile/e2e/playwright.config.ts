@@ -1,8 +1,11 @@
-import { tmpdir } from 'node:os'
+import { availableParallelism, tmpdir } from 'node:os'
 import path from 'node:path'
 
 import { defineConfig } from '@playwright/test'
 import which from 'which'
+
+// Every worker shares one API process.
+const MAX_WORKER_COUNT = 3
 
 const port = Number(process.env.E2E_PORT ?? 8100)
 const name = `watchpost_e2e_${port}`
@@ -12,7 +15,7 @@ databaseUrl.pathname = name
 export default defineConfig({
   outputDir: 'test-results',
   fullyParallel: true,
-  workers: Number(process.env.E2E_WORKERS ?? 2),
+  workers: Number(process.env.E2E_WORKERS ?? Math.min(availableParallelism(), MAX_WORKER_COUNT)),
   forbidOnly: true,
   reporter: 'list',
   timeout: 180_000,

@@ -22,6 +22,8 @@ export async function captureScreen({ page }: Phone, name: string): Promise<void
     // A phone scrolls by touch, so this keyboard rule does not apply.
     .disableRules(['scrollable-region-focusable'])
     .analyze()
-  const problems = violations.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`)
+  const problems = violations.map(
+    ({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`,
+  )
   expect.soft(problems, `Accessibility of ${name}`).toEqual([])
 }
