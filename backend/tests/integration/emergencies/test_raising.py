@@ -3,7 +3,7 @@ from dataclasses import replace
 
 import pytest
 
-from tests.client import get_refusal
+from tests.client import get_refusal, record_queries
 from tests.factories.alerts import register_push_token
 from tests.factories.duty import check_in_people, create_assignment
 from tests.factories.emergencies import (
@@ -12,6 +12,7 @@ from tests.factories.emergencies import (
     get_recipient_ids,
     list_alert_titles,
     raise_emergency,
+    reload_emergency,
     send_response,
 )
 from tests.factories.team import save_rows
@@ -71,6 +72,25 @@ async def test_emergency_without_any_recipient_is_recorded(team):
     await team.deactivate_person(team.member)
 
     assert (await raise_emergency(team, team.admin))["recipients"] == []
+
+
+async def test_raised_emergency_equals_the_stored_one(team):
+    await check_in_people(team, [team.leader])
+
+    emergency = await raise_emergency(team, team.member)
+
+    assert emergency == await reload_emergency(team.member, emergency)
+
+
+async def test_raising_runs_a_fixed_number_of_queries_before_the_commit(team):
+    await check_in_people(team, [await team.add_person() for _ in range(3)])
+
+    with record_queries(team.runtime) as statements:
+        await raise_emergency(team, team.member)
+
+    # The alerts are the last write of the transaction. Push delivery follows the commit.
+    [last_index] = [i for i, sql in enumerate(statements) if "INSERT INTO alert_record" in sql]
+    assert last_index + 1 <= 13
 
 
 async def test_double_send_raises_one_emergency(team):

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import all_, exists, literal
+from sqlalchemy import ARRAY, Text, Uuid, all_, exists, func, literal
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 
@@ -70,13 +70,14 @@ async def add_recipients(
 ) -> None:
     """Add those of `membership_ids` who are not recipients yet."""
     role_names = {member_id: shift.role_name for member_id, shift in audience.shifts.items()}
-    rows = [
-        {
-            "emergency_id": emergency.id,
-            "membership_id": membership_id,
-            "role_name": role_names.get(membership_id),
-        }
-        for membership_id in membership_ids
-    ]
-    if rows:
-        await session.exec(insert(EmergencyRecipient).values(rows).on_conflict_do_nothing())
+    # Array parameters keep the statement cacheable. A VALUES list is compiled on each call.
+    rows = select(
+        literal(emergency.id),
+        func.unnest(literal(list(membership_ids), ARRAY(Uuid))),
+        func.unnest(literal(list(map(role_names.get, membership_ids)), ARRAY(Text))),
+    )
+    await session.exec(
+        insert(EmergencyRecipient)
+        .from_select(["emergency_id", "membership_id", "role_name"], rows)
+        .on_conflict_do_nothing()
+    )

@@ -17,6 +17,12 @@ from watchpost.services.emergencies.reading import (
     describe_emergency,
     get_participant_ids,
     publish_change,
+    publish_snapshot,
+)
+from watchpost.services.emergencies.snapshots import (
+    build_snapshot,
+    build_timeline_entry_read,
+    load_rosters,
 )
 from watchpost.services.emergencies.timeline import build_timeline_entry
 from watchpost.services.emergencies.wording import build_alert
@@ -43,22 +49,31 @@ async def raise_emergency(
     if request.is_drill:
         actor.require_leader()
     # An archived campus is accepted: a call for help is not refused over a stale campus list.
-    await get_record(session, actor, Campus, request.campus_id)
+    campus = await get_record(session, actor, Campus, request.campus_id)
     if AlertKind.EMERGENCY not in actor.church.alert_kinds:
         raise EmergencyAlertsOffError
     if session.runtime.gateways.push is None:
         raise PushRelayMissingError
 
-    emergency = Emergency(church_id=actor.church.id, created_by_id=actor.id, **dict(request))
+    church, sender = actor.church, actor.membership
+    emergency = Emergency(church_id=church.id, created_by_id=sender.id, revision=1, **dict(request))
     audience = await load_audience(session, emergency)
-    if sender_shift := audience.shifts.get(actor.id):
+    if sender_shift := audience.shifts.get(sender.id):
         emergency.shift_id = sender_shift.id
     session.add(emergency)
     await session.flush()
-    session.add(build_timeline_entry(emergency, TimelineEntryKind.RAISED, actor.id))
+    first_entry = build_timeline_entry(emergency, TimelineEntryKind.RAISED, sender.id)
+    session.add(first_entry)
     await add_recipients(session, emergency, audience, audience.initial_ids)
-    snapshot = await publish_change(session, actor.church, emergency)
-    await create_alerts(session, actor.church, audience.initial_ids, build_alert(snapshot))
+
+    # `publish_change` would read back rows that are already in memory.
+    rosters = await load_rosters(session, church, [emergency.id])
+    timeline = [build_timeline_entry_read(church, first_entry, sender)]
+    snapshot = build_snapshot(
+        church, emergency, campus, sender, roster=rosters[emergency.id], timeline=timeline
+    )
+    await publish_snapshot(session, snapshot)
+    await create_alerts(session, church, audience.initial_ids, build_alert(snapshot))
     return apply_permissions(snapshot, actor)
 
 
