@@ -9,10 +9,49 @@ from watchpost.services.incidents.titles import update_search_vector
 
 CAR_DOORS_TITLE = "Person trying car doors"
 ARGUMENT_TITLE = "Argument in the foyer"
+# Days ago, title, category, location, narrative. Oldest first, so that their numbers ascend.
+OLDER_REPORTS = [
+    (
+        245,
+        "Bicycle taken from the rack",
+        IncidentCategory.THEFT,
+        "West entrance",
+        "A student’s bicycle was gone after youth group. Its cable lock had been cut.",
+    ),
+    (
+        160,
+        "Fainting at the picnic",
+        IncidentCategory.MEDICAL,
+        "South lawn",
+        "A guest fainted in the heat. She recovered in the shade, and paramedics checked her.",
+    ),
+    (
+        158,
+        "Shouting during the service",
+        IncidentCategory.DISTURBANCE,
+        "Sanctuary",
+        "A man shouted during the sermon. He agreed to talk outside, and left calmly.",
+    ),
+    (
+        95,
+        "Stranger photographing entrances",
+        IncidentCategory.SUSPICIOUS,
+        "Playground gate",
+        "A woman was photographing the side doors. She was a surveyor hired by the office.",
+    ),
+    (
+        40,
+        "Cut hand in the kitchen",
+        IncidentCategory.MEDICAL,
+        "Kitchen",
+        "A volunteer cut his hand on a broken glass. We cleaned and bandaged it.",
+    ),
+]
 
 
 async def seed_incidents(session: Session, team: DemoTeam) -> None:
-    await _seed_reports(session, team)
+    await _seed_older_reports(session, team)
+    await _seed_recent_reports(session, team)
     draft = _build_incident(
         team,
         "maria",
@@ -25,7 +64,28 @@ async def seed_incidents(session: Session, team: DemoTeam) -> None:
     session.add(draft)
 
 
-async def _seed_reports(session: Session, team: DemoTeam) -> None:
+async def _seed_older_reports(session: Session, team: DemoTeam) -> None:
+    for days_ago, title, category, location, narrative in OLDER_REPORTS:
+        occurred_at = team.get_instant(-days_ago, 11, 30)
+        report = _build_incident(
+            team,
+            "jon",
+            title=title,
+            occurred_at=occurred_at,
+            category=category,
+            severity=1,
+            location=location,
+            narrative=narrative,
+        )
+        await freeze_draft(session, team.people["jon"], report, occurred_at + timedelta(hours=1))
+        report.state = IncidentState.CLOSED
+        report.closed_at = occurred_at + timedelta(days=1)
+        report.closed_by_id = team.people["ruth"].id
+        session.add(report)
+        await session.flush()
+
+
+async def _seed_recent_reports(session: Session, team: DemoTeam) -> None:
     laptop = _build_incident(
         team,
         "lena",

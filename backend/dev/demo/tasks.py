@@ -31,7 +31,7 @@ TASKS = [
         0,
         "Look for the green status light and read the date on each pack of pads.",
         repeat_rule=TaskRepeatRule.MONTHLY,
-        checklist=("Lobby AED", "Gym AED", "Children's wing AED", "Sign the inspection log"),
+        checklist=("Lobby AED", "Gym AED", "Children’s wing AED", "Sign the inspection log"),
         done_item_count=2,
     ),
     DemoTask(
