@@ -95,11 +95,14 @@ test('a hold that is released early sends nothing', async () => {
   expect(listSentBodies()).toEqual([])
 })
 
-test('a screen reader sends through a confirmation', async () => {
+test.each([
+  ['TalkBack', 'accessibilityAction'],
+  ['VoiceOver', 'accessibilityTap'],
+])('%s sends through a confirmation', async (_screenReader, eventName) => {
   acceptEmergencies()
   await openForm()
 
-  fireEvent(screen.getByRole('button', { name: 'Hold to send' }), 'accessibilityAction')
+  fireEvent(screen.getByRole('button', { name: 'Hold to send' }), eventName)
   fireEvent.press(screen.getByRole('button', { name: 'Send alert' }))
   await advanceTime()
 

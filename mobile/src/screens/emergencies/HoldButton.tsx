@@ -56,6 +56,12 @@ export function HoldButton({ label, gradient, isDisabled, ...props }: HoldButton
     }
   }, [fraction, isHeld])
 
+  function activateWithoutHold(): void {
+    if (!isDisabled) {
+      props.onAccessibilityActivate()
+    }
+  }
+
   const color = isDisabled ? 'neutral' : 'white'
   return (
     <Pressable
@@ -63,7 +69,9 @@ export function HoldButton({ label, gradient, isDisabled, ...props }: HoldButton
       aria-label={label}
       disabled={isDisabled}
       accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={() => !isDisabled && props.onAccessibilityActivate()}
+      onAccessibilityAction={activateWithoutHold}
+      // VoiceOver's double tap raises only this event, not the `activate` action.
+      onAccessibilityTap={activateWithoutHold}
       onPressIn={() => setIsHeld(true)}
       onPressOut={() => setIsHeld(false)}
       className={clsx(
