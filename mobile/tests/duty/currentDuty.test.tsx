@@ -49,3 +49,11 @@ test('the card disappears when the shift ends', async () => {
 
   expect(screen.queryByText('North doors')).toBeNull()
 })
+
+test('the roster is offered while no shift is open', async () => {
+  await renderSectionAt('07:00')
+
+  expect(screen.getByRole('button', { name: /On duty now/ })).toHaveTextContent(
+    /Nobody at your campus/,
+  )
+})
