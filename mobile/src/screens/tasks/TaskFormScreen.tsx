@@ -61,11 +61,17 @@ function TaskForm({ task, values }: { task?: TaskRead; values: TaskFormValues })
   const campusOptions = useCampusOptions([initialValues.campusId])
 
   async function saveTask(savedValues: TaskFormValues): Promise<void> {
+    const body = buildTaskBody(savedValues)
     if (task) {
-      const body = pickChangedFields(buildTaskBody(savedValues), buildTaskBody(initialValues))
-      await updateTask.submit({ path: { task_id: task.id }, body })
+      const changedFields = pickChangedFields(body, buildTaskBody(initialValues))
+      await updateTask.submit({ path: { task_id: task.id }, body: changedFields })
     } else {
-      await createTask.submit({ body: { ...buildTaskBody(savedValues), id: newTaskId } })
+      // After a lost response the server returns the first attempt's task, without later edits.
+      const createdTask = await createTask.submit({ body: { ...body, id: newTaskId } })
+      const changedFields = pickChangedFields(body, buildTaskBody(buildTaskValues(createdTask)))
+      if (Object.keys(changedFields).length > 0) {
+        await updateTask.submit({ path: { task_id: newTaskId }, body: changedFields })
+      }
       showSuccessToast(t('tasks.form.added'))
     }
     navigation.goBack()
