@@ -136,3 +136,15 @@ test('a drill does not cover a real emergency', async () => {
   expect(screen.getByRole('heading', { name: 'Medical' })).toBeOnTheScreen()
   expect(screen.getByText('Drill · Help needed: Fire')).toBeOnTheScreen()
 })
+
+test.each([
+  ['responding', 1],
+  ['acknowledged', 0],
+] as const)('a recipient who is %s shows %d accolade badge', async (response, expectedCount) => {
+  const person = { id: 'membership-of-priya', name: 'Priya Nair', photoUrl: null }
+  const recipients = [buildRecipient({ person, response, accoladeNames: ['CPR'] })]
+
+  await renderEmergencyApp({ active: [buildEmergency({ recipients })] })
+
+  expect(screen.queryAllByText('CPR')).toHaveLength(expectedCount)
+})

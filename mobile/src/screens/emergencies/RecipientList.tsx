@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import type { EmergencyRead, EmergencyRecipientRead } from '../../api/generated/types.gen'
 import { Avatar } from '../../components/Avatar'
@@ -9,7 +10,6 @@ import { RowGroup } from '../../components/Card'
 import { ListRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
 import { listResponders } from '../../services/emergencies/recipients'
-import { joinDetails } from '../../utils/text'
 
 const COLLAPSED_ROW_COUNT = 4
 const STATE_TONES = {
@@ -50,17 +50,28 @@ export function RecipientList({ emergency }: { emergency: EmergencyRead }) {
   )
 }
 
+/** A responder's accolades take the row's full width, because a person can hold many. */
 function RecipientRow({ recipient }: { recipient: EmergencyRecipientRead }) {
   const { t } = useTranslation()
+  const { person, roleName, accoladeNames } = recipient
   const state = recipient.response ?? (recipient.seenAt ? 'seen' : 'unseen')
   return (
-    <ListRow
-      leading={<Avatar person={recipient.person} />}
-      title={recipient.person.name}
-      subtitle={joinDetails(recipient.roleName, ...recipient.accoladeNames)}
-      trailing={
-        <Badge label={t(`emergencies.recipientStates.${state}`)} tone={STATE_TONES[state]} />
-      }
-    />
+    <View>
+      <ListRow
+        leading={<Avatar person={person} />}
+        title={person.name}
+        subtitle={roleName ?? undefined}
+        trailing={
+          <Badge label={t(`emergencies.recipientStates.${state}`)} tone={STATE_TONES[state]} />
+        }
+      />
+      {state === 'responding' && accoladeNames.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5 px-4 pb-3">
+          {accoladeNames.map((name) => (
+            <Badge key={name} label={name} tone="info" icon="ribbon" />
+          ))}
+        </View>
+      )}
+    </View>
   )
 }
