@@ -8,7 +8,6 @@ import type { EmergencyRead } from '../../api/generated/types.gen'
 import { storeEmergency } from '../../services/emergencies/cache'
 import { isResponseNeeded } from '../../services/emergencies/recipients'
 import { describeHeadline } from '../../services/emergencies/wording'
-import { invalidateTopics } from '../../services/queryClient'
 import { answerConfirmation } from '../../stores/confirmationStore'
 import { joinDetails } from '../../utils/text'
 import { useMembership } from '../useMembership'
@@ -55,8 +54,6 @@ export function useEmergencyListener(): void {
       showOutcomeToast(emergency)
     }
   })
-  // Also covers an emergency raised between the app's first fetch and its first connection.
-  useSocketEvent('connect', () => void invalidateTopics(queryClient, ['emergencies']))
 
   const openEmergency = useEffectEvent((emergency: EmergencyRead) => {
     // Nothing may cover the member's own call for help, and a drill may not cover a real emergency.
