@@ -4,6 +4,9 @@ import { test } from '../support/fixtures'
 
 test('emergency', async ({ signInAs }) => {
   const maria = await signInAs('maria')
+  const omar = await signInAs('omar')
+  // Offline, so that the emergency stays unseen at first.
+  await omar.setConnected(false)
   await maria.tap('Get help')
   await captureScreen(maria, 'emergency-raise-empty')
   await maria.tap('Medical')
@@ -20,7 +23,7 @@ test('emergency', async ({ signInAs }) => {
   await maria.expectText(/^Nobody has seen/)
   await captureScreen(maria, 'emergency-unseen')
 
-  const omar = await signInAs('omar')
+  await omar.setConnected(true)
   await omar.expectText(/^Seen by 1/)
   await captureScreen(omar, 'emergency-received')
 

@@ -4,6 +4,9 @@ import { test } from '../support/fixtures'
 
 test('task board', async ({ signInAs }) => {
   const phone = await signInAs('dana')
+  await phone.findText('Check AED pads').evaluate((row) => row.scrollIntoView({ block: 'center' }))
+  await captureScreen(phone, 'tasks-on-home')
+
   await phone.tap('Tasks')
   await phone.expectText('Replace gym exit sign')
   await captureScreen(phone, 'tasks-board')

@@ -13,12 +13,12 @@ const MONTHS: IncidentMonthSummary[] = [
 
 test('choosing a month narrows the incident count to it', async () => {
   renderScreen(await launchServices(), () => <IncidentTrendSection months={MONTHS} />)
-  expect(screen.getByText('3 incidents')).toBeOnTheScreen()
+  expect(await screen.findByText('3 incidents')).toBeOnTheScreen()
 
   fireEvent.press(screen.getByRole('button', { name: 'Period: Last 12 months' }))
   fireEvent.press(screen.getByText('December 2026'))
 
-  expect(screen.getByText('1 incident')).toBeOnTheScreen()
+  expect(await screen.findByText('1 incident')).toBeOnTheScreen()
 })
 
 test('a period with one open slot does not round up to 100%', async () => {
