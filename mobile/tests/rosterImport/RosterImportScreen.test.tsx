@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { createFakeFileStore } from '../../dev/fakes/fileStore'
 import type { RosterPreviewRead } from '../../src/api/generated/types.gen'
@@ -50,7 +50,7 @@ async function chooseFile(byteCount: number): Promise<jest.Mock> {
   }
   const services = await signIn(await launchServices({}, device), buildAccount('admin'))
   renderScreen(services, RosterImportScreen)
-  fireEvent.press(screen.getByRole('button', { name: 'Choose a file' }))
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Choose a file' })))
   return deleteFile
 }
 

@@ -24,6 +24,7 @@ async function pressControl(role: 'switch' | 'button' | 'tab', name: string): Pr
 
 test('without a push relay, Settings says that alerts come by e-mail', async () => {
   await renderAsAdmin(PreferencesScreen, false)
+  await screen.findByRole('switch', { name: 'Tasks' })
 
   expect(await screen.findByText('Sent by e-mail')).toBeOnTheScreen()
 })
@@ -36,6 +37,7 @@ test('without a push relay, Organization says why Get help is absent', async () 
 
 test('choosing Dark stores the appearance', async () => {
   await renderAsAdmin(PreferencesScreen)
+  await screen.findByRole('switch', { name: 'Tasks' })
 
   await pressControl('tab', 'Dark')
 
