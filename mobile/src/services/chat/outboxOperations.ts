@@ -16,7 +16,6 @@ export interface PendingMessage {
 
 export const SEND_MESSAGE: OutboxOperation<PendingMessage> = {
   kind: 'chat.sendMessage',
-  blocksGroupWhenFailed: false,
   async send({ photo, ...message }, { services, signal, reportProgress }) {
     const uri = getPendingPhotoUri(services, photo)
     // The file is gone if the app was killed just after the server acknowledged the message.

@@ -13,7 +13,6 @@ interface PhotoPayload {
 /** Uploads a draft's photo. The entry has the photo's id. */
 export const PHOTO_OPERATION: OutboxOperation<PhotoPayload> = {
   kind: 'incidentPhoto',
-  blocksGroupWhenFailed: false,
   async send({ draftId, photoId }, context) {
     const { services, signal, reportProgress } = context
     const stored = await runWithDraftLock(() => readDraft(services, draftId))

@@ -20,7 +20,6 @@ interface SyncPayload {
 /** Sends the stored draft as it is at that moment. A draft has one entry, under its own id. */
 export const SYNC_OPERATION: OutboxOperation<SyncPayload> = {
   kind: 'incidentSync',
-  blocksGroupWhenFailed: false,
   async send({ draftId, delayMs }, context) {
     await new Promise((resolve) => setTimeout(resolve, delayMs))
     await syncDraft(draftId, context)

@@ -93,13 +93,8 @@ export class Outbox {
     }
     const blockedGroupIds = new Set([...this.attemptsByGroup.keys(), ...this.waitingGroupIds])
     for (const entry of this.store.getState().entries) {
-      if (blockedGroupIds.has(entry.groupId)) {
-        continue
-      }
-      if (entry.status === 'pending') {
+      if (entry.status === 'pending' && !blockedGroupIds.has(entry.groupId)) {
         void this.sendEntry(entry)
-      }
-      if (entry.status === 'pending' || this.findOperation(entry)?.blocksGroupWhenFailed) {
         blockedGroupIds.add(entry.groupId)
       }
     }

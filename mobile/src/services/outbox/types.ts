@@ -13,8 +13,6 @@ export interface SendContext {
 export interface OutboxOperation<Payload> {
   /** Stored with each entry, so it must stay the same in later releases. */
   kind: string
-  /** Whether the group's later entries wait while this one has failed. */
-  blocksGroupWhenFailed: boolean
   send(payload: Payload, context: SendContext): Promise<void>
 }
 

@@ -19,7 +19,6 @@ export function getQueuedPhotoUri(fileStore: FileStore, mediaId: string): string
 
 export const profilePhotoOperation: OutboxOperation<{ mediaId: string }> = {
   kind: 'profilePhoto',
-  blocksGroupWhenFailed: false,
   async send({ mediaId }, { services, signal, reportProgress }) {
     const { fileStore } = services.device
     // The file is deleted last, so without it an earlier attempt has already finished.
