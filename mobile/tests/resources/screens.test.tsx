@@ -82,6 +82,8 @@ test('saving over another leader’s edit asks first', async () => {
   serveLibrary(buildResource({ version: 2, body: 'Use the west doors.' }))
   await act(() => invalidateTopics(services.queryClient, ['resources']))
   await waitFor(() => expect(services.queryClient.isFetching()).toBe(0))
+  // TanStack Query notifies the screen from a zero-delay timer.
+  await act(() => new Promise((resolve) => setTimeout(resolve)))
 
   fireEvent.press(screen.getByRole('button', { name: 'Save' }))
   fireEvent.press(await screen.findByRole('button', { name: 'Replace with mine' }))

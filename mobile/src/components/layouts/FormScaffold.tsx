@@ -1,11 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import type { PropsWithChildren, ReactNode } from 'react'
+import { type PropsWithChildren, type ReactNode, use, useEffect, useEffectEvent } from 'react'
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { confirmDiscardChanges } from '../forms/confirmDiscardChanges'
 import { FormScrollView } from '../forms/FormScrollView'
 import { SubmitButton } from '../forms/SubmitButton'
+import { UnsavedInputContext } from './QueryGate'
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame'
 
 interface FormScaffoldProps<Input extends FieldValues, Output> extends Omit<
@@ -35,8 +36,12 @@ export function FormScaffold<Input extends FieldValues, Output>({
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { isDirty, isSubmitting } = useFormState({ control: form.control })
+  const hasUnsavedInput = isDirty && !isSavedLocally
+  const reportUnsavedInput = useEffectEvent(use(UnsavedInputContext))
 
-  usePreventRemove(isDirty && !isSubmitting && !isSavedLocally, async ({ data }) => {
+  useEffect(() => reportUnsavedInput(hasUnsavedInput), [hasUnsavedInput])
+
+  usePreventRemove(hasUnsavedInput && !isSubmitting, async ({ data }) => {
     if (await confirmDiscardChanges()) {
       navigation.dispatch(data.action)
     }

@@ -1,7 +1,11 @@
-import type { ReactNode } from 'react'
+import { createContext, type ReactNode, useState } from 'react'
 
+import { isRefusal } from '../../api/errors'
 import { getVisibleData, type QueryState } from '../states/QueryView'
 import { DetailScaffold } from './DetailScaffold'
+
+/** Lets a form tell the gate around it whether it holds unsaved input. */
+export const UnsavedInputContext = createContext<(hasUnsavedInput: boolean) => void>(() => {})
 
 interface QueryGateProps<Data> {
   title: string
@@ -12,9 +16,17 @@ interface QueryGateProps<Data> {
 
 /** Shows a query's states until its data is ready, such as the record that a form edits. */
 export function QueryGate<Data>({ title, query, children }: QueryGateProps<Data>) {
-  const data = getVisibleData(query)
+  const currentData = getVisibleData(query)
+  // The cache can be cleared under an open form, which must not lose what was typed in it.
+  const [dataOfEditedForm, setDataOfEditedForm] = useState<Data>()
+  const data = isRefusal(query.error) ? undefined : (currentData ?? dataOfEditedForm)
+
+  function reportUnsavedInput(hasUnsavedInput: boolean): void {
+    setDataOfEditedForm(hasUnsavedInput ? data : undefined)
+  }
+
   if (data !== undefined) {
-    return children(data)
+    return <UnsavedInputContext value={reportUnsavedInput}>{children(data)}</UnsavedInputContext>
   }
   return (
     <DetailScaffold title={title} query={query}>

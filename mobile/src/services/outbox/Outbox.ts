@@ -138,12 +138,8 @@ export class Outbox {
     }
   }
 
-  private findOperation({ kind }: OutboxEntry): OutboxOperation<never> | undefined {
-    return this.operations.find((operation) => operation.kind === kind)
-  }
-
   private getOperation(entry: OutboxEntry): OutboxOperation<never> {
-    const operation = this.findOperation(entry)
+    const operation = this.operations.find(({ kind }) => kind === entry.kind)
     if (!operation) {
       throw new Error(`No outbox operation has kind "${entry.kind}".`)
     }

@@ -33,7 +33,11 @@ export function CardContent({ task }: { task: TaskRead }) {
             )}
           </View>
           {task.assignee && (
-            <View role="img" aria-label={t('tasks.assignedTo', { name: task.assignee.name })}>
+            <View
+              role="img"
+              accessible
+              aria-label={t('tasks.assignedTo', { name: task.assignee.name })}
+            >
               <Avatar person={task.assignee} size={30} />
             </View>
           )}
