@@ -19,7 +19,8 @@ export function QueryGate<Data>({ title, query, children }: QueryGateProps<Data>
   const currentData = getVisibleData(query)
   // The cache can be cleared under an open form, which must not lose what was typed in it.
   const [dataOfEditedForm, setDataOfEditedForm] = useState<Data>()
-  const data = isRefusal(query.error) ? undefined : (currentData ?? dataOfEditedForm)
+  const isReloading = currentData === undefined && !isRefusal(query.error)
+  const data = isReloading ? dataOfEditedForm : currentData
 
   function reportUnsavedInput(hasUnsavedInput: boolean): void {
     setDataOfEditedForm(hasUnsavedInput ? data : undefined)
