@@ -77,7 +77,7 @@ export interface ScreenDefinition<Props> {
 
 /** A domain's screens, by route name. */
 export type ScreenMap<Routes extends ParamListBase> = {
-  [Name in keyof Routes & keyof AllRoutes]?: ScreenDefinition<ScreenProps<Name>>
+  [Name in keyof Routes & keyof AllRoutes]: ScreenDefinition<ScreenProps<Name>>
 }
 
 declare global {
