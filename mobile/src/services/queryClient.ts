@@ -35,7 +35,18 @@ export async function invalidateMatching(
     type: 'active',
     predicate: (query) => query.state.data === undefined && predicate(query),
   })
+  queryClient
+    .getQueryCache()
+    .findAll({ type: 'inactive', fetchStatus: 'fetching', predicate })
+    .forEach((query) => void invalidateAfterFetch(queryClient, query))
   await waitWhileOnline(queryClient.invalidateQueries({ predicate }))
+}
+
+/** A prefetch is left to fill the offline cache, but its response would mark `query` as fresh. */
+async function invalidateAfterFetch(queryClient: QueryClient, query: Query): Promise<void> {
+  // While a query is fetching, `fetch` returns the request that is in flight.
+  await Promise.allSettled([query.fetch()])
+  await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true })
 }
 
 /** A refetch that loses the connection pauses until it returns, which no caller should wait for. */

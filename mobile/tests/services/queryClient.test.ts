@@ -1,4 +1,5 @@
 import { onlineManager, QueryObserver } from '@tanstack/react-query'
+import { waitFor } from '@testing-library/react-native'
 
 import { CodedError } from '../../src/api/errors'
 import { invalidateTopics } from '../../src/services/queryClient'
@@ -22,5 +23,43 @@ test('invalidateTopics resolves when its refetch loses the connection', async ()
   await invalidateTopics(queryClient, ['members'])
 
   expect(observer.getCurrentResult()).toMatchObject({ data: 'cached', isStale: true })
+  unsubscribe()
+})
+
+/** Starts a prefetch whose response predates a change, and reports the change while it is in flight. */
+async function changeDuringPrefetch() {
+  const { queryClient } = await launchServices()
+  let respond = (_data: string) => {}
+  const queryFn = jest
+    .fn<Promise<string>, []>()
+    .mockReturnValueOnce(new Promise((resolve) => (respond = resolve)))
+    .mockResolvedValue('current')
+  const options = { queryKey: [{ tags: ['tasks'] }], queryFn }
+  void queryClient.prefetchQuery(options)
+  await invalidateTopics(queryClient, ['tasks'])
+  return { queryClient, options, finishPrefetch: () => respond('outdated') }
+}
+
+test('a prefetch that was in flight during a change is cached as stale', async () => {
+  const { queryClient, options, finishPrefetch } = await changeDuringPrefetch()
+
+  finishPrefetch()
+
+  await waitFor(() =>
+    expect(queryClient.getQueryState(options.queryKey)).toMatchObject({
+      data: 'outdated',
+      isInvalidated: true,
+    }),
+  )
+})
+
+test('a screen that opens during an outdated prefetch gets current data', async () => {
+  const { queryClient, options, finishPrefetch } = await changeDuringPrefetch()
+  const observer = new QueryObserver(queryClient, options)
+  const unsubscribe = observer.subscribe(() => {})
+
+  finishPrefetch()
+
+  await waitFor(() => expect(observer.getCurrentResult().data).toBe('current'))
   unsubscribe()
 })
