@@ -17,7 +17,7 @@ def build_jpeg(size: tuple[int, int] = (40, 30), **save_options: Any) -> bytes:
 async def send_upload(
     client: ApiClient, purpose: str, content: bytes, media_id: str | None = None
 ) -> Response:
-    params = {"media_id": media_id or generate_id(), "purpose": purpose}
+    params = {"mediaId": media_id or generate_id(), "purpose": purpose}
     return await client.post("/media", params=params, files={"file": ("upload", content)})
 
 

@@ -43,11 +43,11 @@ async def test_log_pages_through_the_churchs_entries_newest_first(team):
 
 
 async def test_log_filters_by_person(team):
-    assert await list_labels(team, actor_id=team.admin.id) == ["first"]
+    assert await list_labels(team, actorId=team.admin.id) == ["first"]
 
 
 async def test_person_filter_does_not_reach_another_church(team, other_team):
-    assert await list_labels(team, actor_id=other_team.admin.id) == []
+    assert await list_labels(team, actorId=other_team.admin.id) == []
 
 
 async def test_log_filters_by_several_actions(team):
@@ -55,7 +55,7 @@ async def test_log_filters_by_several_actions(team):
 
 
 async def test_log_filters_by_the_churchs_dates(team):
-    assert await list_labels(team, from_date="2027-01-03", to_date="2027-01-03") == ["second"]
+    assert await list_labels(team, fromDate="2027-01-03", toDate="2027-01-03") == ["second"]
 
 
 async def test_actors_include_people_who_have_left(team):

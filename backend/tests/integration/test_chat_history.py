@@ -46,7 +46,7 @@ async def test_history_starts_before_the_given_sequence(team, channel_id):
     for body in ("1", "2", "3"):
         await store_message(team, team.leader, channel_id, body)
 
-    page = await team.member.get_json(f"/channels/{channel_id}/messages", before_sequence=3)
+    page = await team.member.get_json(f"/channels/{channel_id}/messages", beforeSequence=3)
 
     assert [item["body"] for item in page["items"]] == ["2", "1"]
 

@@ -30,7 +30,7 @@ async def list_draft_texts(client):
 
 async def delete_draft(client, draft_id, base_revision=1):
     path = f"/incidents/{draft_id}/draft"
-    return await client.delete(path, params={"base_revision": base_revision})
+    return await client.delete(path, params={"baseRevision": base_revision})
 
 
 @pytest.fixture

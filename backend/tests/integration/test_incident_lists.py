@@ -106,7 +106,7 @@ async def test_each_filter_narrows_the_list(team):
     )
     await team.leader.post_json(f"/incidents/{report['id']}/close")
 
-    filters = {"campus_id": campus_id, "category": "theft", "severity": 1, "state": "closed"}
+    filters = {"campusId": campus_id, "category": "theft", "severity": 1, "state": "closed"}
     for name, value in filters.items():
         assert await list_incident_ids(team.leader, **{name: value}) == [report["id"]]
 
@@ -118,13 +118,13 @@ async def test_date_filter_uses_the_churchs_days(team):
         for wall_time in wall_times
     ]
 
-    found_ids = await list_incident_ids(team.member, from_date="2027-03-14", to_date="2027-03-14")
+    found_ids = await list_incident_ids(team.member, fromDate="2027-03-14", toDate="2027-03-14")
 
     assert found_ids == report_ids[1:3]
 
 
 @pytest.mark.parametrize(
-    "params", [{"severity": 2**70}, {"to_date": "9999-12-31"}, {"search": "\x00"}]
+    "params", [{"severity": 2**70}, {"toDate": "9999-12-31"}, {"search": "\x00"}]
 )
 async def test_invalid_filter_is_refused(team, params):
     assert get_refusal(await team.member.get("/incidents", params=params)) == (422, "invalid_input")

@@ -37,7 +37,7 @@ class StreamedUpload:
     async def send_request(self, client, purpose, headers=None):
         return await client.post(
             "/media",
-            params={"media_id": generate_id(), "purpose": purpose},
+            params={"mediaId": generate_id(), "purpose": purpose},
             headers={"Content-Type": "multipart/form-data; boundary=boundary", **(headers or {})},
             content=self.generate_body(),
         )
@@ -93,7 +93,7 @@ async def test_response_describes_the_normalized_image(team):
 async def test_type_is_read_from_the_content(team, purpose, declared_type, content):
     response = await team.leader.post(
         "/media",
-        params={"media_id": generate_id(), "purpose": purpose},
+        params={"mediaId": generate_id(), "purpose": purpose},
         files={"file": ("upload", content, declared_type)},
     )
 
@@ -109,7 +109,7 @@ async def test_type_is_read_from_the_content(team, purpose, declared_type, conte
     ],
 )
 async def test_body_without_a_file_part_is_refused(team, body):
-    params = {"media_id": generate_id(), "purpose": "chat"}
+    params = {"mediaId": generate_id(), "purpose": "chat"}
 
     assert (
         get_refusal(await team.member.post("/media", params=params, **body))[1] == "invalid_input"

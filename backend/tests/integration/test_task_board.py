@@ -30,7 +30,7 @@ async def test_filters_apply_to_items_and_counts(team):
     await create_task(team.leader, assigneeId=team.member.id)
 
     column = await get_column(
-        team.member, "todo", campus_id=team.campus_id, assignee_id=team.member.id
+        team.member, "todo", campusId=team.campus_id, assigneeId=team.member.id
     )
 
     assert (column["totalCount"], [task["title"] for task in column["items"]]) == (1, ["Both"])
@@ -56,7 +56,7 @@ async def test_move_under_a_filter_keeps_the_order_of_hidden_tasks(team):
 
     await move_task(team.member, tasks["C"], "todo", after=tasks["A"])
 
-    assert await list_column_titles(team.member, "todo", campus_id=team.campus_id) == list("ACB")
+    assert await list_column_titles(team.member, "todo", campusId=team.campus_id) == list("ACB")
     assert await list_column_titles(team.member, "todo") == list("ACxBy")
 
 

@@ -51,7 +51,7 @@ async def test_member_is_forbidden_whether_or_not_the_subject_exists(team, subje
 async def test_viewing_a_subject_shows_it_and_records_the_view(team, subject, subject_path):
     viewed_subject = await team.admin.get_json(subject_path)
 
-    [entry] = (await team.admin.get_json("/audit-log", actor_id=team.admin.id))["items"]
+    [entry] = (await team.admin.get_json("/audit-log", actorId=team.admin.id))["items"]
     assert viewed_subject["alias"] == ALIAS
     assert (entry["action"], entry["targetId"]) == ("subject_viewed", subject["id"])
 

@@ -53,7 +53,7 @@ async def test_reading_a_link_reveals_the_alias_and_is_audited(team, subject_id)
 
     link = await team.admin.get_json(f"/watchlist/links/{report['id']}")
 
-    [entry] = (await team.admin.get_json("/audit-log", actor_id=team.admin.id))["items"]
+    [entry] = (await team.admin.get_json("/audit-log", actorId=team.admin.id))["items"]
     assert link["subject"]["alias"] == ALIAS
     assert (entry["action"], entry["targetId"]) == ("subject_viewed", subject_id)
 
@@ -151,7 +151,7 @@ async def test_replacing_and_removing_a_link_are_audited(team, subject_id):
         await link_subject(team.admin, report["id"], linked_id)
     await team.admin.delete(f"/watchlist/links/{report['id']}")
 
-    entries = (await team.admin.get_json("/audit-log", actor_id=team.admin.id))["items"]
+    entries = (await team.admin.get_json("/audit-log", actorId=team.admin.id))["items"]
     assert [(entry["action"], entry["targetId"]) for entry in reversed(entries)] == [
         ("subject_linked", subject_id),
         ("subject_unlinked", subject_id),

@@ -4,9 +4,15 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from watchpost.models.audit import AuditAction
-from watchpost.routes.dependencies import AdminActor, PageQuery, Transaction
+from watchpost.routes.dependencies import (
+    AdminActor,
+    FromDateQuery,
+    PageQuery,
+    ToDateQuery,
+    Transaction,
+)
 from watchpost.schemas.audit_log import AuditEntryRead, AuditFilters
-from watchpost.schemas.base import Page, RequestDate, Topic
+from watchpost.schemas.base import Page, Topic
 from watchpost.schemas.members import PersonRead
 from watchpost.services import audit_log
 
@@ -18,10 +24,10 @@ async def list_audit_entries(
     session: Transaction,
     actor: AdminActor,
     page: PageQuery,
-    actor_id: UUID | None = None,
+    actor_id: Annotated[UUID | None, Query(alias="actorId")] = None,
     action: Annotated[list[AuditAction] | None, Query(max_length=len(AuditAction))] = None,
-    from_date: RequestDate | None = None,
-    to_date: RequestDate | None = None,
+    from_date: FromDateQuery = None,
+    to_date: ToDateQuery = None,
 ) -> Page[AuditEntryRead]:
     """Newest first. `action` may be repeated. The dates are inclusive."""
     filters = AuditFilters(actor_id, action, from_date, to_date)

@@ -1,8 +1,9 @@
 """Chat over HTTP. Sending and catch-up are socket events, in `realtime/client_events.py`."""
 
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 from fastapi.responses import FileResponse
 
 from watchpost.routes.dependencies import LeaderActor, MemberActor, PageQuery, Transaction
@@ -107,9 +108,9 @@ async def list_messages(
     actor: MemberActor,
     channel_id: UUID,
     page: PageQuery,
-    before_sequence: Counter | None = None,
+    before_sequence: Annotated[Counter | None, Query(alias="beforeSequence")] = None,
 ) -> MessageHistoryRead:
-    """`before_sequence` continues a history whose cursor the client no longer has."""
+    """`beforeSequence` continues a history whose cursor the client no longer has."""
     return await history.list_messages(session, actor, channel_id, before_sequence, page)
 
 

@@ -2,6 +2,7 @@
 
 from collections.abc import AsyncIterator
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Query, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
@@ -9,6 +10,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from watchpost.database import Session
 from watchpost.errors import UnauthenticatedError
 from watchpost.runtime import Runtime
+from watchpost.schemas.base import RequestDate
 from watchpost.services.actor import Actor, Caller
 from watchpost.services.pagination import PageRequest
 from watchpost.services.sessions import authenticate_token
@@ -86,3 +88,6 @@ async def get_page_request(
 
 
 PageQuery = Annotated[PageRequest, Depends(get_page_request)]
+CampusIdQuery = Annotated[UUID | None, Query(alias="campusId")]
+FromDateQuery = Annotated[RequestDate | None, Query(alias="fromDate")]
+ToDateQuery = Annotated[RequestDate | None, Query(alias="toDate")]

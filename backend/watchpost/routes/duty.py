@@ -1,9 +1,8 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
-from watchpost.routes.dependencies import MemberActor, Transaction
+from watchpost.routes.dependencies import CampusIdQuery, MemberActor, Transaction
 from watchpost.schemas.base import Topic
 from watchpost.schemas.duty import DutyRosterEntryRead
 from watchpost.services import duty
@@ -15,7 +14,7 @@ router = APIRouter(prefix="/duty", tags=[Topic.DUTY, Topic.SCHEDULE])
 async def list_duty_roster(
     session: Transaction,
     actor: MemberActor,
-    campus_id: Annotated[UUID | None, Query(alias="campusId")] = None,
+    campus_id: CampusIdQuery = None,
 ) -> list[DutyRosterEntryRead]:
     """Everyone whose check-in is open, by default at the campuses where the caller serves."""
     return await duty.list_duty_roster(session, actor, campus_id)

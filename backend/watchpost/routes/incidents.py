@@ -1,20 +1,23 @@
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Query, Response
 from fastapi.responses import FileResponse
 
 from watchpost.models.incidents import IncidentCategory
 from watchpost.routes.dependencies import (
     AdminActor,
+    CampusIdQuery,
+    FromDateQuery,
     LeaderActor,
     MemberActor,
     PageQuery,
     SignedInCaller,
+    ToDateQuery,
     Transaction,
 )
 from watchpost.routes.responses import build_media_response
-from watchpost.schemas.base import RequestDate, RequestTime, SearchText, Topic
+from watchpost.schemas.base import RequestTime, SearchText, Topic
 from watchpost.schemas.incidents import (
     DraftSaveRead,
     FollowUpCreate,
@@ -55,12 +58,12 @@ async def list_incidents(
     page: PageQuery,
     tab: IncidentTab = IncidentTab.ALL,
     search: SearchText = "",
-    campus_id: UUID | None = None,
+    campus_id: CampusIdQuery = None,
     category: IncidentCategory | None = None,
     severity: Severity | None = None,
     state: Literal["submitted", "closed"] | None = None,
-    from_date: RequestDate | None = None,
-    to_date: RequestDate | None = None,
+    from_date: FromDateQuery = None,
+    to_date: ToDateQuery = None,
 ) -> IncidentPage:
     """Reports by latest occurrence, drafts by latest save. The dates are inclusive."""
     filters = IncidentFilters(tab, search, campus_id, category, severity, state, from_date, to_date)
@@ -74,9 +77,11 @@ async def count_incidents(session: Transaction, actor: MemberActor) -> IncidentC
 
 @router.get("/form-defaults")
 async def read_incident_form_defaults(
-    session: Transaction, actor: MemberActor, occurred_at: RequestTime | None = None
+    session: Transaction,
+    actor: MemberActor,
+    occurred_at: Annotated[RequestTime | None, Query(alias="occurredAt")] = None,
 ) -> IncidentFormDefaultsRead:
-    """The shifts are those around `occurred_at`, by default now, with the caller's own first."""
+    """The shifts are those around `occurredAt`, by default now, with the caller's own first."""
     return await form.read_form_defaults(session, actor, occurred_at)
 
 
@@ -118,7 +123,7 @@ async def delete_incident_draft(
     actor: MemberActor,
     caller: SignedInCaller,
     incident_id: UUID,
-    base_revision: Revision,
+    base_revision: Annotated[Revision, Query(alias="baseRevision")],
 ) -> None:
     """Also succeeds if the caller has no such draft, so a retry is safe."""
     editor = drafts.Editor(caller.device_session.id, base_revision)

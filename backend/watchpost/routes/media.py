@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Request
+from fastapi import APIRouter, Query, Request
 from fastapi.responses import FileResponse
 from starlette.datastructures import UploadFile
 from starlette.types import Message
@@ -38,7 +39,7 @@ async def upload_media(
     request: Request,
     runtime: CurrentRuntime,
     token: SessionToken,
-    media_id: UUID,
+    media_id: Annotated[UUID, Query(alias="mediaId")],
     purpose: MediaPurpose,
 ) -> MediaRead:
     # FastAPI would read a declared file before any access check. Reading it here refuses early,

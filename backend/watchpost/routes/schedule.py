@@ -4,7 +4,13 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query
 
 from watchpost.models.schedule import EventType
-from watchpost.routes.dependencies import LeaderActor, MemberActor, PageQuery, Transaction
+from watchpost.routes.dependencies import (
+    CampusIdQuery,
+    LeaderActor,
+    MemberActor,
+    PageQuery,
+    Transaction,
+)
 from watchpost.schemas.base import Page, RequestDate, Topic
 from watchpost.schemas.events import EventCreate, EventRead, EventSummaryRead, EventUpdate
 from watchpost.schemas.shifts import (
@@ -29,7 +35,7 @@ router = APIRouter(tags=[Topic.SCHEDULE])
 
 
 async def get_event_filter(
-    campus_id: Annotated[UUID | None, Query(alias="campusId")] = None,
+    campus_id: CampusIdQuery = None,
     event_type: Annotated[EventType | None, Query(alias="type")] = None,
     mine: bool = False,
 ) -> calendar.EventFilter:

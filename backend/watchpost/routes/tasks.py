@@ -1,10 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Query
 
 from watchpost.models.tasks import TaskStatus
-from watchpost.routes.dependencies import MemberActor, PageQuery, Transaction
+from watchpost.routes.dependencies import CampusIdQuery, MemberActor, PageQuery, Transaction
 from watchpost.schemas.base import Page, Topic
 from watchpost.schemas.tasks import (
     ChecklistItemUpdate,
@@ -21,7 +21,8 @@ router = APIRouter(prefix="/tasks", tags=[Topic.TASKS])
 
 
 async def get_task_filter(
-    campus_id: UUID | None = None, assignee_id: UUID | None = None
+    campus_id: CampusIdQuery = None,
+    assignee_id: Annotated[UUID | None, Query(alias="assigneeId")] = None,
 ) -> queries.TaskFilter:
     return queries.TaskFilter(campus_id, assignee_id)
 

@@ -127,7 +127,7 @@ test('older history pages in without moving what is on screen', async ({ signInA
   const maria = await signInAs('maria')
   let releasePage = () => {}
   const pageRelease = new Promise<void>((resolve) => (releasePage = resolve))
-  await maria.page.route(/before_sequence/, (route) => pageRelease.then(() => route.fallback()))
+  await maria.page.route(/beforeSequence/, (route) => pageRelease.then(() => route.fallback()))
   await maria.tap(/^Chat/, /^Main Campus,/)
   await expect(maria.findText('Note 60')).toBeInViewport()
 

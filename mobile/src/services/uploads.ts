@@ -27,7 +27,7 @@ export async function uploadFile(fileStore: FileStore, upload: Upload): Promise<
   }
   try {
     const { data } = await uploadMedia({
-      query: { media_id: upload.mediaId, purpose: upload.purpose },
+      query: { mediaId: upload.mediaId, purpose: upload.purpose },
       body: { file },
       ...MULTIPART_OPTIONS,
       timeout: 0,

@@ -53,7 +53,7 @@ export class FakeChatServer {
     })
     fakeServer.onGet(matchPath(`${channelPath}/messages`)).reply(({ url = '' }) => {
       const { searchParams } = new URL(url)
-      const beforeSequence = Number(searchParams.get('before_sequence') ?? Infinity)
+      const beforeSequence = Number(searchParams.get('beforeSequence') ?? Infinity)
       const items = this.messages
         .filter(({ sequence }) => sequence < beforeSequence)
         .slice(-Number(searchParams.get('limit')))

@@ -22,13 +22,13 @@ test.each([
 test.each<[IncidentFilters, boolean]>([
   [{ search: 'lobby' }, true],
   [{ search: 'medical' }, true],
-  [{ campus_id: 'north' }, false],
+  [{ campusId: 'north' }, false],
   [{ category: 'theft' }, false],
   [{ severity: 2 }, false],
-  [{ campus_id: 'main', category: 'medical', severity: 3 }, true],
-  [{ from_date: '2027-01-09', to_date: '2027-01-09' }, true],
-  [{ from_date: '2027-01-10' }, false],
-  [{ to_date: '2027-01-08' }, false],
+  [{ campusId: 'main', category: 'medical', severity: 3 }, true],
+  [{ fromDate: '2027-01-09', toDate: '2027-01-09' }, true],
+  [{ fromDate: '2027-01-10' }, false],
+  [{ toDate: '2027-01-08' }, false],
 ])('the filters %j match a late-evening draft: %s', (filters, isMatch) => {
   const fields = {
     ...EMPTY_FIELDS,

@@ -245,7 +245,7 @@ describe('deleting', () => {
     await deleteDraft(services, draft.id)
     await runOutbox()
 
-    expect(fakeServer.history.delete[0].url).toMatch(`base_revision=${listSaves()[0].revision}`)
+    expect(fakeServer.history.delete[0].url).toMatch(`baseRevision=${listSaves()[0].revision}`)
     expect(await listStoredDrafts(services)).toEqual([])
     expect(listEntries()).toEqual([])
   })

@@ -107,7 +107,7 @@ test('saving again after a failed upload sends the photo from memory', async () 
   await screen.findByRole('button', { name: /Gray hoodie/ })
 
   const [, upload, create] = fakeServer.history.post
-  const photoIds = [new URL(upload.url!).searchParams.get('media_id')]
+  const photoIds = [new URL(upload.url!).searchParams.get('mediaId')]
   expect(JSON.parse(create.data)).toMatchObject({ alias: 'Red van', photoIds })
 })
 

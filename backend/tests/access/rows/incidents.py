@@ -19,7 +19,7 @@ async def arrange_draft(team, owner):
 # To anyone but its author, a draft is indistinguishable from one that is already deleted.
 @add_row("delete_incident_draft", Level.MEMBER, is_scoped=True, outsider=204)
 async def arrange_draft_deletion(team, owner):
-    return Call(path=((await save_draft(team, owner))["id"],), params={"base_revision": 1})
+    return Call(path=((await save_draft(team, owner))["id"],), params={"baseRevision": 1})
 
 
 @add_row("save_incident_draft", Level.MEMBER, is_scoped=True, outsider=409)

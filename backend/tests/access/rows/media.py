@@ -10,7 +10,7 @@ from watchpost.services.media import attach_media
 add_static_row(
     "upload_media",
     Level.MEMBER,
-    Call(params={"media_id": generate_id(), "purpose": "chat"}, files={"file": build_jpeg()}),
+    Call(params={"mediaId": generate_id(), "purpose": "chat"}, files={"file": build_jpeg()}),
 )
 
 

@@ -38,9 +38,7 @@ export function useLinkableShifts(
   selectedShift: IncidentShiftRead | null,
 ): IncidentShiftRead[] {
   const { data: defaults } = useFormDefaults()
-  const { data: nearby } = useQuery(
-    readIncidentFormDefaultsOptions({ query: { occurred_at: occurredAt } }),
-  )
+  const { data: nearby } = useQuery(readIncidentFormDefaultsOptions({ query: { occurredAt } }))
   const currentShift = findCurrentShift(useOwnShifts())
   const shifts = [selectedShift, currentShift, ...((nearby ?? defaults)?.shifts ?? [])].filter(
     (shift) => shift != null,

@@ -13,13 +13,13 @@ import { type ActionFilter, listActionOptions, listFilteredActions } from './act
 import { AuditEntryRow } from './AuditEntryRow'
 
 interface AuditFilters extends DateRange {
-  actor_id?: string
+  actorId?: string
   action?: ActionFilter
 }
 
 export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
   const { t } = useTranslation()
-  const [filters, setFilters] = useState<AuditFilters>({ actor_id: route.params?.actorId })
+  const [filters, setFilters] = useState<AuditFilters>({ actorId: route.params?.actorId })
   const { data: actors = [] } = useAuditActors()
   const query = useAuditEntries({
     ...filters,
@@ -38,8 +38,8 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
             title={t('audit.person')}
             allLabel={t('audit.anyone')}
             options={actors.map(({ id, name }) => ({ value: id, label: name }))}
-            value={filters.actor_id}
-            onChange={(actorId) => setFilters({ ...filters, actor_id: actorId })}
+            value={filters.actorId}
+            onChange={(actorId) => setFilters({ ...filters, actorId })}
           />
           <FilterChip
             title={t('audit.action')}

@@ -13,20 +13,20 @@ import { formatDate, getChurchNow, toRequestDate } from '../../utils/wallTime'
 
 /** Inclusive dates, named as a list's query takes them. */
 export interface DateRange {
-  from_date?: string | null
-  to_date?: string | null
+  fromDate?: string | null
+  toDate?: string | null
 }
 
 const PRESET_DAY_COUNTS = [7, 30, 90]
 
 const RANGE_SCHEMA = z
-  .object({ from_date: z.string().nullish(), to_date: z.string().nullish() })
-  .refine((range) => !range.from_date || !range.to_date || range.from_date <= range.to_date, {
-    path: ['to_date'],
+  .object({ fromDate: z.string().nullish(), toDate: z.string().nullish() })
+  .refine((range) => !range.fromDate || !range.toDate || range.fromDate <= range.toDate, {
+    path: ['toDate'],
     error: () => t('incidents.dates.outOfOrder'),
   })
 
-function describeRange({ from_date: fromDate, to_date: toDate }: DateRange): string {
+function describeRange({ fromDate, toDate }: DateRange): string {
   if (fromDate && toDate) {
     return [...new Set([fromDate, toDate])].map(formatDate).join(' – ')
   }
@@ -47,16 +47,16 @@ export function DateRangeChip({ value, onChange }: DateRangeChipProps) {
   const [isOpen, setIsOpen] = useState(false)
   const form = useAppForm(RANGE_SCHEMA, {})
   const label = describeRange(value)
-  const isSelected = Boolean(value.from_date || value.to_date)
+  const isSelected = Boolean(value.fromDate || value.toDate)
 
   function openSheet(): void {
-    form.reset({ from_date: value.from_date ?? null, to_date: value.to_date ?? null })
+    form.reset({ fromDate: value.fromDate ?? null, toDate: value.toDate ?? null })
     setIsOpen(true)
   }
 
   function applyRange(range: DateRange): void {
     setIsOpen(false)
-    onChange({ from_date: range.from_date ?? undefined, to_date: range.to_date ?? undefined })
+    onChange({ fromDate: range.fromDate ?? undefined, toDate: range.toDate ?? undefined })
   }
 
   return (
@@ -90,22 +90,22 @@ export function DateRangeChip({ value, onChange }: DateRangeChipProps) {
                 key={dayCount}
                 role="radio"
                 label={t('incidents.dates.lastDays', { count: dayCount })}
-                isSelected={value.from_date === fromDate && !value.to_date}
-                onPress={() => applyRange({ from_date: fromDate })}
+                isSelected={value.fromDate === fromDate && !value.toDate}
+                onPress={() => applyRange({ fromDate })}
               />
             )
           })}
         </View>
         <DateTimeField
           control={form.control}
-          name="from_date"
+          name="fromDate"
           label={t('incidents.dates.from')}
           mode="date"
           isClearable
         />
         <DateTimeField
           control={form.control}
-          name="to_date"
+          name="toDate"
           label={t('incidents.dates.to')}
           mode="date"
           isClearable

@@ -25,7 +25,7 @@ export function IncidentFilterBar({ filters, onChangeFilters, ...props }: Incide
   const { t } = useTranslation()
   const { data: campuses = [] } = useCampuses()
   const [isExpanded, setIsExpanded] = useState(false)
-  const { from_date: fromDate, to_date: toDate, ...otherFilters } = filters
+  const { fromDate, toDate, ...otherFilters } = filters
   const count = [fromDate ?? toDate, ...Object.values(otherFilters)].filter(Boolean).length
 
   return (
@@ -54,8 +54,8 @@ export function IncidentFilterBar({ filters, onChangeFilters, ...props }: Incide
             title={t('common.campus')}
             allLabel={t('common.allCampuses')}
             options={campuses.map(({ id, name }) => ({ value: id, label: name }))}
-            value={filters.campus_id ?? undefined}
-            onChange={(campusId) => onChangeFilters({ campus_id: campusId })}
+            value={filters.campusId ?? undefined}
+            onChange={(campusId) => onChangeFilters({ campusId })}
           />
           <FilterChip
             title={t('incidents.fields.category')}

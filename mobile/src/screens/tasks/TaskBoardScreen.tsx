@@ -19,12 +19,12 @@ export function TaskBoardScreen() {
   const [filter, setFilter] = useState<TaskFilter>({})
   const query = useTaskBoard(filter)
   const board = getVisibleData(query)
-  const isFiltered = Boolean(filter.campus_id || filter.assignee_id)
+  const isFiltered = Boolean(filter.campusId || filter.assigneeId)
 
   function openForm(): void {
     navigate('TaskForm', {
-      campusId: filter.campus_id ?? undefined,
-      assigneeId: filter.assignee_id ?? undefined,
+      campusId: filter.campusId ?? undefined,
+      assigneeId: filter.assigneeId ?? undefined,
     })
   }
 

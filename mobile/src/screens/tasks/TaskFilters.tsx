@@ -15,29 +15,29 @@ interface TaskFiltersProps {
 export function TaskFilters({ filter, onChange }: TaskFiltersProps) {
   const { t } = useTranslation()
   const ownId = useMembership().id
-  const campusOptions = useCampusOptions([filter.campus_id])
+  const campusOptions = useCampusOptions([filter.campusId])
   const assigneeOptions = useAssigneeOptions()
-  const isMine = filter.assignee_id === ownId
+  const isMine = filter.assigneeId === ownId
   return (
     <ChipRow>
       <Chip
         label={t('tasks.mine')}
         isSelected={isMine}
-        onPress={() => onChange({ ...filter, assignee_id: isMine ? undefined : ownId })}
+        onPress={() => onChange({ ...filter, assigneeId: isMine ? undefined : ownId })}
       />
       <FilterChip
         title={t('common.campus')}
         allLabel={t('common.allCampuses')}
         options={campusOptions}
-        value={filter.campus_id ?? undefined}
-        onChange={(campusId) => onChange({ ...filter, campus_id: campusId })}
+        value={filter.campusId ?? undefined}
+        onChange={(campusId) => onChange({ ...filter, campusId })}
       />
       <FilterChip
         title={t('tasks.assignee')}
         allLabel={t('tasks.anyone')}
         options={assigneeOptions}
-        value={filter.assignee_id ?? undefined}
-        onChange={(assigneeId) => onChange({ ...filter, assignee_id: assigneeId })}
+        value={filter.assigneeId ?? undefined}
+        onChange={(assigneeId) => onChange({ ...filter, assigneeId })}
       />
     </ChipRow>
   )

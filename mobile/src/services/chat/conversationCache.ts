@@ -67,7 +67,7 @@ export async function loadOlderMessages(
   const firstSequence = getConversation(queryClient, channelId)?.firstSequence
   const { data: page } = await listMessages({
     path: { channel_id: channelId },
-    query: { before_sequence: firstSequence, limit: PAGE_SIZE },
+    query: { beforeSequence: firstSequence, limit: PAGE_SIZE },
   })
   const current = getConversation(queryClient, channelId)
   if (current && current.firstSequence === firstSequence) {

@@ -23,10 +23,10 @@ export function matchesFilters(fields: DraftFields, filters: IncidentFilters): b
   const date = fields.occurredAt ? toRequestDate(fields.occurredAt) : null
   return (
     matchesKeywords(text, filters.search ?? '') &&
-    (!filters.campus_id || fields.campusId === filters.campus_id) &&
+    (!filters.campusId || fields.campusId === filters.campusId) &&
     (!filters.category || fields.category === filters.category) &&
     (!filters.severity || fields.severity === filters.severity) &&
-    (!filters.from_date || (date !== null && date >= filters.from_date)) &&
-    (!filters.to_date || (date !== null && date <= filters.to_date))
+    (!filters.fromDate || (date !== null && date >= filters.fromDate)) &&
+    (!filters.toDate || (date !== null && date <= filters.toDate))
   )
 }

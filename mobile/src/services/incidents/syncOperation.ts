@@ -117,7 +117,7 @@ async function sendDeletion(sent: Draft, context: SendContext): Promise<void> {
   try {
     await deleteIncidentDraft({
       path: { incident_id: sent.serverId },
-      query: { base_revision: sent.baseRevision },
+      query: { baseRevision: sent.baseRevision },
       signal,
     })
   } catch (error) {

@@ -46,8 +46,8 @@ export function filterBoard(board: TaskBoardRead, filter: TaskFilter): TaskBoard
   const columns = board.columns.map((column) => {
     const items = column.items.filter(
       (task) =>
-        (!filter.campus_id || task.campusId === filter.campus_id) &&
-        (!filter.assignee_id || task.assignee?.id === filter.assignee_id),
+        (!filter.campusId || task.campusId === filter.campusId) &&
+        (!filter.assigneeId || task.assignee?.id === filter.assigneeId),
     )
     return { ...column, items, totalCount: items.length, nextCursor: null }
   })
