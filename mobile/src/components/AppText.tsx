@@ -21,6 +21,14 @@ const VARIANT_CLASSES = {
 
 export type TextVariant = keyof typeof VARIANT_CLASSES
 
+const MAX_FONT_SCALE = 2
+// Titles start large, so they grow less, as the system's own do, and a long word fits on a line.
+const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  screenTitle: 1.4,
+  heroTitle: 1.5,
+  title: 1.7,
+}
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant
   color?: ColorName
@@ -31,7 +39,7 @@ export function AppText({ variant = 'body', color, className, style, ...props }:
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'secondary' : 'default'
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       className={clsx(VARIANT_CLASSES[variant], className)}
       style={[{ color: colors[color ?? defaultColor] }, style]}
       {...props}

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react'
 import { View } from 'react-native'
 
 import type { Tone } from '../theme/tokens'
@@ -24,4 +25,9 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
       </AppText>
     </View>
   )
+}
+
+/** Badges under a row's text, on as many lines as they need. */
+export function BadgeRow({ children }: PropsWithChildren) {
+  return <View className="flex-row flex-wrap gap-1.5 pt-1">{children}</View>
 }

@@ -9,7 +9,7 @@ const SHIELD_RIGHT_HALF = 'M50 14 L80 25 V48 C80 67 67 80 50 87'
 export function BrandMark() {
   const { colors } = useTheme()
   return (
-    <View aria-hidden className="h-[84px] w-[84px] overflow-hidden rounded-sheet">
+    <View aria-hidden className="h-[84px] w-[84px] self-center overflow-hidden rounded-sheet">
       <Gradient name="primary" />
       <View className="flex-1 p-3">
         <Svg width="100%" height="100%" viewBox="0 0 100 100">

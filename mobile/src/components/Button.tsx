@@ -53,7 +53,7 @@ export function Button({
       disabled={isDisabled || isBusy}
       onPress={() => props.onPress()}
       className={clsx(
-        'flex-row items-center justify-center gap-2 overflow-hidden px-4 py-2 active:opacity-70',
+        'max-w-full flex-row items-center justify-center gap-2 overflow-hidden px-3 py-2 active:opacity-70',
         isCompact ? 'min-h-12 rounded-input' : 'min-h-14 rounded-button',
         look.className,
         isDisabled && 'opacity-50',

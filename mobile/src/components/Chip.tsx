@@ -35,7 +35,7 @@ export function Chip({
     >
       <View
         className={clsx(
-          'min-h-10 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
+          'min-h-10 min-w-12 flex-row items-center justify-center gap-1.5 rounded-card border px-3.5 py-1.5',
           isSelected ? 'border-primary bg-primary' : 'border-divider bg-card',
         )}
       >

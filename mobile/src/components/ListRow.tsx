@@ -2,6 +2,7 @@ import { clsx } from 'clsx'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 
+import { useIsNarrow } from '../theme/fontScale'
 import type { ColorName } from '../theme/tokens'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
@@ -23,30 +24,48 @@ interface ListRowProps extends PropsWithChildren {
   isDisabled?: boolean
 }
 
-/** `children` show under the subtitle. */
+/** `children` show under the subtitle. With large text, the text moves under `leading`. */
 export function ListRow({ title, subtitle, action, onPress, children, ...props }: ListRowProps) {
+  const isStacked = useIsNarrow() && Boolean(props.leading)
   const hasChevron = props.hasChevron ?? Boolean(onPress && !action)
-  const classes = clsx(
-    'min-h-16 flex-1 flex-row items-center gap-3 py-3 pl-4',
-    action ? 'pr-2' : 'pr-4',
+  const chevron = hasChevron && <Icon name="chevron-forward" size={18} color="secondary" />
+  const text = (
+    <View className={clsx('gap-0.5', !isStacked && 'flex-1')}>
+      <AppText variant="rowTitle" color={props.titleColor}>
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText variant="secondary" numberOfLines={props.subtitleLineCount}>
+          {subtitle}
+        </AppText>
+      ) : null}
+      {children}
+    </View>
   )
-  const content = (
+  const content = isStacked ? (
+    <>
+      {text}
+      <View className="flex-row items-center gap-3">
+        {props.leading}
+        <View className={clsx('flex-1', action ? 'items-start' : 'items-end')}>
+          {props.trailing}
+        </View>
+        {chevron}
+      </View>
+    </>
+  ) : (
     <>
       {props.leading}
-      <View className="flex-1 gap-0.5">
-        <AppText variant="rowTitle" color={props.titleColor}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="secondary" numberOfLines={props.subtitleLineCount}>
-            {subtitle}
-          </AppText>
-        ) : null}
-        {children}
-      </View>
+      {text}
       {props.trailing ? <View className="max-w-[40%]">{props.trailing}</View> : null}
-      {hasChevron && <Icon name="chevron-forward" size={18} color="secondary" />}
+      {chevron}
     </>
+  )
+  const classes = clsx(
+    'min-h-16 flex-1 py-3 pl-4',
+    // The column is reversed so that a screen reader still starts with the title.
+    isStacked ? 'flex-col-reverse gap-2' : 'flex-row items-center gap-3',
+    action && !isStacked ? 'pr-2' : 'pr-4',
   )
   return (
     <View className="flex-row items-center">
@@ -62,7 +81,9 @@ export function ListRow({ title, subtitle, action, onPress, children, ...props }
       ) : (
         <View className={classes}>{content}</View>
       )}
-      {action ? <View className="pr-3">{action}</View> : null}
+      {action ? (
+        <View className={clsx('pr-3', isStacked && 'absolute right-0 top-2')}>{action}</View>
+      ) : null}
     </View>
   )
 }

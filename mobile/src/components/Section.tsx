@@ -10,8 +10,8 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
-    <View className="flex-row items-center justify-between gap-3 px-1 pt-1">
-      <AppText role="heading" variant="section" className="shrink">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-1 pt-1">
+      <AppText role="heading" variant="section" className="max-w-full">
         {title}
       </AppText>
       {action && (
@@ -19,7 +19,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
           role="button"
           aria-label={action.accessibilityLabel}
           onPress={() => action.onPress()}
-          className="-my-3 min-h-12 min-w-12 items-end justify-center active:opacity-60"
+          className="-my-3 min-h-12 min-w-12 max-w-full items-end justify-center py-3 active:opacity-60"
         >
           <AppText variant="label" color="link">
             {action.label}

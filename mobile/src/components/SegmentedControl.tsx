@@ -30,11 +30,15 @@ export function SegmentedControl<Value extends string>({
             hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => onChange(segment.value)}
             className={clsx(
-              'min-h-10 grow flex-row items-center justify-center gap-1.5 rounded-[14px] px-2 active:opacity-70',
+              'min-h-10 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-[14px] px-2 py-1.5 active:opacity-70',
               isSelected && 'bg-primary',
             )}
           >
-            <AppText variant="label" color={isSelected ? 'white' : 'secondary'}>
+            <AppText
+              variant="label"
+              color={isSelected ? 'white' : 'secondary'}
+              className="shrink text-center"
+            >
               {segment.label}
             </AppText>
             {segment.count ? <Badge label={String(segment.count)} /> : null}

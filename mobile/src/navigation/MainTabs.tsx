@@ -17,6 +17,7 @@ import { HomeScreen } from '../screens/home/HomeScreen'
 import { MenuScreen } from '../screens/menu/MenuScreen'
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen'
 import { TaskBoardScreen } from '../screens/tasks/TaskBoardScreen'
+import { useMaxBarFontScale } from '../theme/fontScale'
 import type { TabRoutes } from './types'
 
 const Tab = createBottomTabNavigator<TabRoutes>()
@@ -44,6 +45,7 @@ export function MainTabs() {
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
   const reportHeight = use(BottomTabBarHeightCallbackContext)
+  const maxFontScale = useMaxBarFontScale()
   const unreadCount = useUnreadMessageCount()
   return (
     <View
@@ -73,7 +75,12 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 size={25}
                 color={color}
               />
-              <AppText variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              <AppText
+                variant="badge"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={maxFontScale}
+              >
                 {title}
               </AppText>
               {badgeCount > 0 && (

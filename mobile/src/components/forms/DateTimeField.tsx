@@ -59,7 +59,7 @@ export function DateTimeField<Values extends FieldValues>({
             icon="calendar-outline"
             isInvalid={Boolean(error)}
             onPress={() => setOpenPicker('date')}
-            className="grow"
+            className="max-w-full grow"
           />
         )}
         {(mode === 'time' || (mode === 'dateTime' && Boolean(value))) && (
@@ -70,7 +70,7 @@ export function DateTimeField<Values extends FieldValues>({
             icon="time-outline"
             isInvalid={Boolean(error)}
             onPress={() => setOpenPicker('time')}
-            className="grow"
+            className="max-w-full grow"
           />
         )}
         {isClearable && Boolean(value) && (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useMaxBarFontScale } from '../../theme/fontScale'
 import { AppText } from '../AppText'
 import { IconButton } from '../IconButton'
 import { BarBackground } from './BarBackground'
@@ -19,6 +20,7 @@ export function AppBar({ title, actions }: AppBarProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
+  const maxFontScale = useMaxBarFontScale()
   const isTab = use(BottomTabBarHeightContext) !== undefined
   return (
     <View className="border-b border-card-edge" style={{ paddingTop: insets.top }}>
@@ -35,7 +37,7 @@ export function AppBar({ title, actions }: AppBarProps) {
           role="heading"
           variant={isTab ? 'screenTitle' : 'title'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScale}
           className="flex-1 px-1"
         >
           {title}

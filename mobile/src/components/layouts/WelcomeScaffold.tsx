@@ -27,7 +27,7 @@ export function WelcomeScaffold({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ padding: GUTTER, paddingBottom: insets.bottom + GUTTER }}
         >
-          <View className="items-center gap-1 px-4 pb-7 pt-12">
+          <View className="gap-1 px-2 pb-7 pt-12">
             <BrandMark />
             <AppText role="heading" variant="screenTitle" className="pt-3 text-center">
               {title}

@@ -59,9 +59,9 @@ export function ConfirmationHost() {
     <Dialog title={request.title} onClose={() => answerConfirmation(false)}>
       <ScrollView
         className="bg-scrim"
-        contentContainerClassName="grow items-center justify-center px-6 py-16"
+        contentContainerClassName="grow items-center justify-center px-4 py-16"
       >
-        <View className="w-full max-w-[400px] gap-2 rounded-sheet bg-surface p-5">
+        <View className="w-full max-w-[360px] gap-2 rounded-sheet bg-surface p-5">
           <AppText role="heading" variant="title">
             {request.title}
           </AppText>

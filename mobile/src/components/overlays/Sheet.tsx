@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { MAX_FIXED_FONT_SCALE } from '../../theme/fontScale'
 import { AppText } from '../AppText'
 import { IconButton } from '../IconButton'
 import { KeyboardScrollView } from '../layouts/KeyboardScrollView'
@@ -63,10 +64,18 @@ export function Sheet({
           >
             <View className="flex-row items-start gap-2 pb-2 pl-5 pr-3 pt-3">
               <View className="flex-1 gap-0.5 pt-2.5">
-                <AppText role="heading" variant="title">
+                <AppText
+                  role="heading"
+                  variant="title"
+                  maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                >
                   {title}
                 </AppText>
-                {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+                {subtitle ? (
+                  <AppText variant="secondary" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+                    {subtitle}
+                  </AppText>
+                ) : null}
               </View>
               <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
             </View>

@@ -2,6 +2,7 @@ import { Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 
+import { MAX_FIXED_FONT_SCALE } from '../../theme/fontScale'
 import type { Tone } from '../../theme/tokens'
 import { useTheme } from '../../theme/useTheme'
 import { AppText } from '../AppText'
@@ -32,9 +33,15 @@ function ToastCard({ tone, icon, toast }: ToastCardProps) {
       >
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1">
-          <AppText variant="rowTitle">{toast.text1}</AppText>
+          <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+            {toast.text1}
+          </AppText>
           {toast.text2 ? (
-            <AppText variant="secondary" numberOfLines={2}>
+            <AppText
+              variant="secondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            >
               {toast.text2}
             </AppText>
           ) : null}

@@ -1,7 +1,9 @@
+import { clsx } from 'clsx'
 import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useIsNarrow } from '../../theme/fontScale'
 import type { Tone } from '../../theme/tokens'
 import { useTheme } from '../../theme/useTheme'
 import { AppText } from '../AppText'
@@ -27,8 +29,9 @@ export function EmptyView({
   children,
 }: EmptyViewProps) {
   const { colors } = useTheme()
+  const isNarrow = useIsNarrow()
   return (
-    <Card isFlush className="mt-6 gap-2 px-6 pb-6 pt-8">
+    <Card isFlush className={clsx('gap-2', isNarrow ? 'p-4' : 'mt-6 px-6 pb-6 pt-8')}>
       <View
         className="mb-2 h-[88px] w-[88px] items-center justify-center self-center rounded-full"
         style={{ backgroundColor: colors[`${tone}-fill`] }}

@@ -1,0 +1,20 @@
+import { useWindowDimensions } from 'react-native'
+
+/** The limit for text that does not scroll away, which would otherwise crowd out the content. */
+export const MAX_FIXED_FONT_SCALE = 1.4
+
+// Both are widths in dp divided by the font scale.
+const MIN_ROW_WIDTH = 270
+const MIN_BAR_WIDTH = 300
+
+/** True when the screen is too narrow at the current font scale for text beside other content. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions()
+  return width / fontScale < MIN_ROW_WIDTH
+}
+
+/** The `maxFontSizeMultiplier` at which a word still fits between the controls of a bar. */
+export function useMaxBarFontScale(): number {
+  const { width } = useWindowDimensions()
+  return Math.min(Math.max(width / MIN_BAR_WIDTH, 1), MAX_FIXED_FONT_SCALE)
+}
