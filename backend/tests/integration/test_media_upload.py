@@ -11,6 +11,7 @@ from tests.client import get_refusal, parse_success
 from tests.factories.media import build_jpeg, send_upload, upload_file
 from tests.factories.resources import MP4_BYTES, PDF_BYTES
 from tests.factories.team import generate_id, load_rows
+from tests.factories.videos import ANDROID_METADATA, LOCATION, SAMPLES, build_video
 from watchpost.middleware import request_log
 from watchpost.models.media import Media
 from watchpost.services.media import MEGABYTE
@@ -62,6 +63,17 @@ async def test_stored_image_has_no_gps_or_other_metadata(team, purpose):
 
     assert not Image.open(io.BytesIO(stored)).getexif()
     assert b"private" not in stored
+
+
+# An upload of over a megabyte is spooled to disk, and a smaller one stays in memory.
+@pytest.mark.parametrize("padding_byte_count", [0, 2 * MEGABYTE])
+async def test_stored_video_has_no_location(team, padding_byte_count):
+    content = build_video(movie=ANDROID_METADATA, trailer=bytes(padding_byte_count))
+
+    stored = read_stored_file(team, await upload_file(team.leader, "resource_video", content))
+
+    assert LOCATION not in stored
+    assert (len(stored), stored.index(SAMPLES)) == (len(content), content.index(SAMPLES))
 
 
 async def test_response_describes_the_normalized_image(team):
@@ -150,6 +162,7 @@ async def test_image_over_50_megapixels_is_refused(team):
     response = await send_upload(team.member, "chat", output.getvalue())
 
     assert get_refusal(response) == (413, "too_many_pixels")
+    assert "50 megapixels" in response.json()["message"]
 
 
 @pytest.mark.parametrize("purpose", ["watchlist", "resource_pdf", "resource_video"])

@@ -19,6 +19,7 @@ from watchpost.models.media import Media, MediaPurpose
 from watchpost.services.actor import Actor
 from watchpost.services.images import UnsupportedFileError, normalize_image
 from watchpost.services.records import find_retried_create, get_record, get_records
+from watchpost.services.videos import erase_video_metadata
 
 MEGABYTE = 1024 * 1024
 MAX_IMAGE_BYTES = 20 * MEGABYTE
@@ -32,7 +33,7 @@ _MAX_BYTES = {
     MediaPurpose.RESOURCE_PDF: MAX_PDF_BYTES,
     MediaPurpose.RESOURCE_VIDEO: MAX_VIDEO_BYTES,
 }
-# The purposes whose files are stored as uploaded. Every other purpose takes an image.
+# The purposes whose files are not re-encoded. Every other purpose takes an image.
 _DOCUMENT_TYPES = {
     MediaPurpose.RESOURCE_PDF: ("application/pdf",),
     MediaPurpose.RESOURCE_VIDEO: ("video/mp4", "video/quicktime", "video/x-m4v"),
@@ -79,6 +80,8 @@ async def store_media(
     width = height = None
     if purpose in _DOCUMENT_TYPES:
         content_type = _detect_document_type(purpose, source)
+        if purpose == MediaPurpose.RESOURCE_VIDEO:
+            await asyncio.to_thread(erase_video_metadata, source)
     else:
         loop = asyncio.get_running_loop()
         image = await loop.run_in_executor(_IMAGE_EXECUTOR, normalize_image, source)
