@@ -26,3 +26,10 @@ async def test_roster_reads_an_address_as_an_invite_does(team, address):
     response = await team.admin.post("/invites", json={"id": generate_id(), **invite})
 
     assert (row["email"] if row["status"] == "new" else None) == response.json().get("email")
+
+
+@pytest.mark.parametrize("text", ["o’dell@example.org", "Mailto:o'dell@example.org"])
+async def test_address_that_a_spreadsheet_rewrote_is_restored(team, text):
+    [row] = (await preview_roster(team.admin, f"Name,Email\nPat O’Dell,{text}"))["rows"]
+
+    assert (row["status"], row["email"]) == ("new", "o'dell@example.org")

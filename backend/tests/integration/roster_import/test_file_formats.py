@@ -68,6 +68,19 @@ async def test_commas_inside_cells_do_not_become_the_delimiter(team):
     assert preview["rows"][0]["name"] == "Pat Lee, Jr."
 
 
+@pytest.mark.parametrize("last_note", ["", '6" tall'])
+async def test_unbalanced_quote_does_not_hide_the_following_rows(team, last_note):
+    rows = [[*HEADER, "Notes"], [*PEOPLE[0], '"Early service only'], [*PEOPLE[1], last_note]]
+
+    assert list_people(await preview_roster(team.admin, join_rows(rows))) == EXPECTED_PEOPLE
+
+
+async def test_quoted_line_break_stays_in_its_cell(team):
+    rows = [[*HEADER, "Notes"], [*PEOPLE[0], '"Spouse:\nSam,sam@example.org"'], PEOPLE[1]]
+
+    assert list_people(await preview_roster(team.admin, join_rows(rows))) == EXPECTED_PEOPLE
+
+
 async def test_row_numbers_are_those_of_the_spreadsheet(team):
     preview = await preview_roster(team.admin, "Title\n\n" + join_rows())
 
@@ -101,11 +114,13 @@ REFUSED_FILES = {
     "header only": ("Name,Email", 422, "roster_empty"),
     "binary": (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(range(256)), 422, "roster_unreadable"),
     "truncated workbook": (FILES["workbook"][:2000], 422, "roster_unreadable"),
-    "5001 rows": (build_roster_text(5001), 413, "roster_too_many_rows"),
-    "201 columns": (",".join(["a@example.org"] * 201), 413, "roster_too_many_columns"),
-    "one byte over": (b"a" * (2 * 1024 * 1024 + 1), 413, "too_large"),
-    "far over": (b"a" * 3 * 1024 * 1024, 413, "too_large"),
-    "inflating workbook": (build_inflating_workbook(), 413, "too_large"),
+}
+OVERSIZED_FILES = {
+    "5001 rows": (build_roster_text(5001), "roster_too_many_rows", "5000 rows"),
+    "201 columns": (",".join(["a@example.org"] * 201), "roster_too_many_columns", "200 columns"),
+    "one byte over": (b"a" * (2 * 1024 * 1024 + 1), "too_large", "2 MB"),
+    "far over": (b"a" * 3 * 1024 * 1024, "too_large", "2 MB"),
+    "inflating workbook": (build_inflating_workbook(), "too_large", "20 MB"),
 }
 
 
@@ -116,6 +131,25 @@ async def test_unusable_file_is_refused(team, variant):
     response = await send_roster(team.admin, "preview", content)
 
     assert list(get_refusal(response)) == expected_refusal
+
+
+@pytest.mark.parametrize("step", ["preview", "confirm"])
+@pytest.mark.parametrize("variant", OVERSIZED_FILES)
+async def test_oversized_file_is_refused_with_its_limit(team, variant, step):
+    content, expected_code, expected_limit = OVERSIZED_FILES[variant]
+
+    response = await send_roster(team.admin, step, content)
+
+    assert get_refusal(response) == (413, expected_code)
+    assert expected_limit in response.json()["message"]
+
+
+async def test_row_limit_stops_the_parser(team):
+    content = build_roster_text(6000) + "\n" + ",".join(["past the column limit"] * 201)
+
+    response = await send_roster(team.admin, "preview", content)
+
+    assert get_refusal(response) == (413, "roster_too_many_rows")
 
 
 @pytest.fixture(scope="module")

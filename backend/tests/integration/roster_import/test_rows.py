@@ -13,6 +13,8 @@ def list_fields(preview):
     ("row", "code", "value"),
     [
         (",pat@example.org", "missing_name", ""),
+        ("N/A,pat@example.org", "missing_name", ""),
+        ("#REF!,pat@example.org", "missing_name", ""),
         (f"{'a' * 81},pat@example.org", "invalid_name", "a" * 81),
         ("Pat Lee,", "missing_email", ""),
         ("Pat Lee,pat@example", "invalid_email", "pat@example"),
@@ -28,6 +30,24 @@ async def test_wrong_row_names_its_problem(team, row, code, value):
     (read_row,) = preview["rows"]
     assert read_row["status"] == "invalid"
     assert [(item["code"], item["value"]) for item in read_row["problems"]] == [(code, value)]
+
+
+@pytest.mark.parametrize(
+    ("header", "text", "expected_status"),
+    [
+        ("Status", "Not active", "invalid"),
+        ("Status", "Former member", "invalid"),
+        ("Status", "Deceased", "invalid"),
+        ("Status", "New", "new"),
+        ("Active?", "No", "invalid"),
+        ("Active?", "FALSE", "invalid"),
+        ("Active?", "Yes", "new"),
+    ],
+)
+async def test_only_active_people_are_invited(team, header, text, expected_status):
+    preview = await preview_roster(team.admin, f"Name,Email,{header}\nPat,pat@example.org,{text}")
+
+    assert preview["rows"][0]["status"] == expected_status
 
 
 async def test_repeated_address_points_at_its_first_row(team):
@@ -61,6 +81,8 @@ async def test_member_of_another_church_reads_as_new(team, other_team):
         "Last name,First name,Email\nLee,Pat,pat@example.org",
         "Name,Surname,Email\nPat,Lee,pat@example.org",
         "Full name,Last name,Email\nPat Lee,Lee,pat@example.org",
+        "Name (last),Name (first),Email\nLee,Pat,pat@example.org",
+        "First,Last,Email\nPat Lee,-,pat@example.org",
         "Pat\tLee\tpat@example.org",
     ],
 )
@@ -87,6 +109,24 @@ async def test_columns_about_something_else_are_ignored(team):
     fields = list_fields(await preview_roster(team.admin, roster))
 
     assert fields == ["ignored", "full_name", "ignored", "email", "ignored", "ignored"]
+
+
+@pytest.mark.parametrize(
+    "header", ["Email (spouse),Email", "Spouse email,Volunteer email", "Emergency contact,Correo"]
+)
+async def test_another_persons_address_is_not_invited(team, header):
+    preview = await preview_roster(
+        team.admin, f"Name,{header}\nPat,sam@example.org,pat@example.org"
+    )
+
+    assert preview["rows"][0]["email"] == "pat@example.org"
+
+
+@pytest.mark.parametrize(("mobile", "expected"), [("5550100199", "5550100199"), ("", "5550100123")])
+async def test_mobile_column_is_preferred_unless_it_is_empty(team, mobile, expected):
+    roster = f"Name,Email,Home phone,Cell\nPat,pat@example.org,5550100123,{mobile}"
+
+    assert (await preview_roster(team.admin, roster))["rows"][0]["phone"] == expected
 
 
 async def test_unrecognized_name_column_is_asked_for(team):

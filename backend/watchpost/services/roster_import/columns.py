@@ -15,6 +15,8 @@ from watchpost.services.roster_import.vocabulary import (
     find_date_meaning,
     find_header_field,
     find_role,
+    is_about_other_person,
+    is_mobile_header,
 )
 
 SAMPLE_SIZE = 20
@@ -105,8 +107,7 @@ class _ColumnMapper:
             raise InvalidInputError(f"columns repeats the index or the field of {column.index}.")
 
     def map_by_headers(self) -> None:
-        # Of two columns for one field, such as a home and a mobile phone, the fuller one wins.
-        for column in sorted(self._unmapped_columns.values(), key=lambda c: -len(c.values)):
+        for column in sorted(self._unmapped_columns.values(), key=_rank_column, reverse=True):
             if field := find_header_field(column.header):
                 self._assign_field(column, field)
             elif accolade := self._catalog.find_accolade(column.header):
@@ -114,7 +115,7 @@ class _ColumnMapper:
 
     def map_by_values(self) -> None:
         for column in list(self._unmapped_columns.values()):
-            if column.has_mostly(is_email_like):
+            if column.has_mostly(is_email_like) and not is_about_other_person(column.header):
                 self._assign_field(column, RosterField.EMAIL)
             elif column.header:
                 continue
@@ -162,6 +163,11 @@ class _ColumnMapper:
         self._used_targets.add(target)
         del self._unmapped_columns[column.index]
         return True
+
+
+def _rank_column(column: Column) -> tuple[bool, int]:
+    """Of two columns for one field, prefer a mobile phone, which is carried on duty, then size."""
+    return bool(column.values) and is_mobile_header(column.header), len(column.values)
 
 
 def _is_phone_like(text: str) -> bool:

@@ -3,6 +3,7 @@
 import re
 from collections import defaultdict
 from functools import cache
+from itertools import filterfalse
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
@@ -35,6 +36,9 @@ PHONE_ADAPTER: TypeAdapter[str] = TypeAdapter(PhoneNumber)
 PLAIN_EMAIL_PATTERN = re.compile(
     r"(?=[^@]{1,64}@.{1,180}$)[\w+-]+(?:\.[\w+-]+)*@(?P<domain>[\w.-]+)", re.ASCII
 )
+# Punctuation, N/A or a formula's error. `is_placeholder` also matches the surnames Na and No.
+EMPTY_NAME_PATTERN = re.compile(r"\W*|n/a|#\S+", re.IGNORECASE)
+MAILTO_PATTERN = re.compile("^mailto:", re.IGNORECASE)
 DASH_PATTERN = re.compile("[\u2010-\u2015\u2212]")
 EXTENSION_PATTERN = re.compile(r",? ?(ext(ension)?\.?|x) ?", re.IGNORECASE)
 # Tried in order, so that a campus whose name holds "and" or a comma is not split.
@@ -112,14 +116,16 @@ class RowReader:
             parts = [full_name]
         else:
             parts = [first_name, full_name, last_name]
-        name = " ".join(" ".join(parts).split())
+        name = " ".join(" ".join(filterfalse(EMPTY_NAME_PATTERN.fullmatch, parts)).split())
         if not name:
             problems.add_problem(RosterProblemCode.MISSING_NAME)
             return ""
         return _validate_text(NAME_ADAPTER, name, RosterProblemCode.INVALID_NAME, problems)
 
     def _read_email(self, row: TableRow, problems: RowProblems) -> str:
-        text = self._get_optional_text(row, RosterField.EMAIL).removeprefix("mailto:")
+        text = MAILTO_PATTERN.sub("", self._get_optional_text(row, RosterField.EMAIL))
+        # Autocorrect replaces the apostrophe, and the result is valid but is another address.
+        text = text.replace("’", "'")
         if not text:
             problems.add_problem(RosterProblemCode.MISSING_EMAIL)
             return ""

@@ -9,6 +9,7 @@ from collections.abc import Iterable, Sequence
 from contextlib import closing
 from dataclasses import dataclass, field
 from datetime import datetime
+from functools import partial
 
 import openpyxl
 from openpyxl.utils.datetime import WINDOWS_EPOCH
@@ -97,9 +98,16 @@ def _read_text(content: bytes, encoding: RosterEncoding | None) -> Table:
     # e-mail column.
     lines = [line for line in text.splitlines() if "@" in line or "mail" in line.lower()][:100]
     delimiter = max(DELIMITERS, key=lambda candidate: _count_email_cells(lines, candidate))
-    stream = io.StringIO(text.removeprefix("\ufeff"), newline="")
-    rows = _collect_rows(csv.reader(stream, delimiter=delimiter, skipinitialspace=True))
-    return Table(rows, encoding=encoding_choice)
+    return Table(_parse_rows(text.removeprefix("\ufeff"), delimiter), encoding=encoding_choice)
+
+
+def _parse_rows(text: str, delimiter: str) -> list[TableRow]:
+    parse_lines = partial(csv.reader, delimiter=delimiter, skipinitialspace=True)
+    try:
+        return _collect_rows(parse_lines(io.StringIO(text, newline=""), strict=True))
+    except csv.Error:
+        # An unbalanced quote would make the following rows part of its cell.
+        return _collect_rows(next(parse_lines([line])) for line in io.StringIO(text, newline=""))
 
 
 def _count_email_cells(lines: list[str], delimiter: str) -> int:

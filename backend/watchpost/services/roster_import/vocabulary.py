@@ -16,16 +16,17 @@ from watchpost.schemas.roster_import import DateMeaning, RosterField
 # Matched against a header's key. A header such as "Spouse e-mail" must match none.
 _HEADER_PATTERNS = {
     RosterField.FULL_NAME: r"(full|display|(team)?member|volunteer|person)?names?|volunteer|person",
-    RosterField.FIRST_NAME: r"first|(first|given|fore|f)names?",
-    RosterField.LAST_NAME: r"last|(last|family|sur|l)names?",
+    RosterField.FIRST_NAME: r"(name)?first|(first|given|fore|f)names?",
+    RosterField.LAST_NAME: r"(name)?last|(last|family|sur|l)names?",
     RosterField.EMAIL: r"(primary|home|personal|work|contact)?e?mails?(address(es)?)?1?",
     RosterField.PHONE: (
         r"(primary|home|work|contact)?((mobile|cell|tele)?phone|mobile|cell|tel)(number|no)?1?"
     ),
     RosterField.ROLE: r"(team|app|user)?roles?|access(level)?",
     RosterField.CAMPUSES: r"(primary|home)?(campus(es)?|sites?|locations?)(name)?",
-    RosterField.STATUS: r"(member)?status",
+    RosterField.STATUS: r"(member)?status|(is)?active",
 }
+_OTHER_PERSON_PATTERN = re.compile("spouse|wife|husband|partner|parent|guardian|emergency")
 _ROLES = {
     **dict.fromkeys(["member", "teammember", "volunteer"], Role.MEMBER),
     **dict.fromkeys(["leader", "lead", "teamleader", "teamlead", "safetyleader"], Role.LEADER),
@@ -38,7 +39,11 @@ _DATE_MEANING_PATTERNS = {
     DateMeaning.GRANTED: r"granted|issued?|complet(ed|ion)|earned|trained|certified|taken|since",
 }
 _DATE_FILLER_PATTERN = r"date|on|of|cert|certificate|certification|training"
-_INACTIVE_STATUS_KEYS = {"deactivated", "inactive", "former", "left", "removed"}
+# "No" and "False" are the values of a column named "Active".
+_INACTIVE_STATUS_PATTERN = re.compile(
+    "n|no|false|(inactive|notactive|nolonger|deactivated|archived|removed"
+    "|former|left|moved|resigned|retired|deceased).*"
+)
 _EMPTY_CELL_KEYS = {"", "na", "no", "none", "null"}
 
 
@@ -58,14 +63,29 @@ def _is_symbol(character: str) -> bool:
 
 
 def find_header_field(header: str) -> RosterField | None:
-    key = build_key(re.sub(r"\(.*", "", header))
-    return next(
-        (field for field, pattern in _HEADER_PATTERNS.items() if re.fullmatch(pattern, key)), None
+    if is_about_other_person(header):
+        return None
+    # The parentheses matter in "Name (last)", but not in "Phone (optional)".
+    keys = (build_key(header), build_key(header.partition("(")[0]))
+    matches = (
+        field
+        for key in keys
+        for field, pattern in _HEADER_PATTERNS.items()
+        if re.fullmatch(pattern, key)
     )
+    return next(matches, None)
+
+
+def is_about_other_person(header: str) -> bool:
+    return _OTHER_PERSON_PATTERN.search(header.casefold()) is not None
+
+
+def is_mobile_header(header: str) -> bool:
+    return re.search("mobile|cell", header.casefold()) is not None
 
 
 def is_inactive_status(text: str) -> bool:
-    return build_key(text) in _INACTIVE_STATUS_KEYS
+    return _INACTIVE_STATUS_PATTERN.fullmatch(build_key(text)) is not None
 
 
 def find_role(text: str) -> Role | None:
