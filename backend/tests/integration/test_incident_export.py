@@ -54,7 +54,8 @@ async def test_pdf_prints_every_character_of_each_script(team):
 @pytest.mark.parametrize(
     ("typed", "printed"),
     [
-        ("🚑", "[U+1F691]"),
+        ("🚑", "[ambulance]"),
+        ("❤\ufe0f", "[heavy black heart]"),
         ("\x07", "[U+0007]"),
         ("\ue000\ue000", "[U+E000][U+E000]"),
         ("{nb} **bold** <b>x</b>", "{nb} **bold** <b>x</b>"),
@@ -64,6 +65,13 @@ async def test_pdf_neither_drops_nor_interprets_text(team, typed, printed):
     report = await submit_report(team, team.member, narrative=f"{NARRATIVE} {typed}.")
 
     assert f"{printed}." in await export_text(team, report)
+
+
+@pytest.mark.parametrize(("typed", "is_explained"), [("🚑", True), ("[sic]", False)])
+async def test_pdf_explains_a_substitution_only_if_it_has_one(team, typed, is_explained):
+    report = await submit_report(team, team.member, narrative=f"{NARRATIVE} {typed}")
+
+    assert ("cannot print" in await export_text(team, report)) == is_explained
 
 
 async def test_longest_narrative_continues_on_further_pages(team):

@@ -11,6 +11,7 @@ from noto_cjk_sans_jp_regular import FONT_PATH as CJK_FONT_PATH
 # Replaces the default "{nb}", which a user could type. `prepare_text` never returns these.
 PAGE_COUNT_ALIAS = "\ue000\ue000"
 
+_EMOJI_STYLE_SELECTOR = "\ufe0f"
 _PRIMARY_FAMILY = "primary"
 _FALLBACK_FONT_PATHS = {
     "arabic": fontpkg.path("Noto Sans Arabic"),
@@ -29,15 +30,20 @@ class UnicodeDocument(FPDF):
         self.set_font(_PRIMARY_FAMILY)
         self.set_text_shaping(True)
         self._fallback_families: list[str] = []
+        self.has_substitutions = False
 
     def prepare_text(self, text: str) -> str:
-        """Load the fonts that `text` needs, and spell a character that none has as [U+1F600]."""
-        lines = unicodedata.normalize("NFC", text).expandtabs(4).splitlines()
+        """Load the fonts that `text` needs, and describe a character that none has."""
+        text = unicodedata.normalize("NFC", text).replace(_EMOJI_STYLE_SELECTOR, "")
+        lines = text.expandtabs(4).splitlines()
         return "\n".join("".join(map(self._prepare_character, line)) for line in lines)
 
     def _prepare_character(self, character: str) -> str:
         if unicodedata.category(character) != "Cc" and self._load_font_with(character):
             return character
+        self.has_substitutions = True
+        if unicodedata.category(character) == "So":
+            return f"[{unicodedata.name(character).lower()}]"
         return f"[U+{ord(character):04X}]"
 
     def _load_font_with(self, character: str) -> bool:

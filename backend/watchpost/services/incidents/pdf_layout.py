@@ -34,6 +34,11 @@ MIN_SECTION_HEIGHT = 28
 PHOTO_HEIGHT = 96
 CAPTION_HEIGHT = 8
 
+SUBSTITUTION_NOTICE = (
+    "A character that this document cannot print, such as an emoji, appears as its name or "
+    "Unicode number in square brackets. Watchpost shows the original."
+)
+
 
 def render_report(
     report: IncidentRead, photo_paths: Sequence[Path], exporter: Actor, exported_at: datetime
@@ -134,6 +139,8 @@ class ReportDocument(UnicodeDocument):
     def draw_closing_statement(self) -> None:
         self._reserve_height(MIN_SECTION_HEIGHT / 2)
         self._draw_rule()
+        if self.has_substitutions:
+            self._draw_paragraph(SUBSTITUTION_NOTICE, FOOTER_SIZE, MUTED_COLOR)
         self._draw_paragraph(
             f"End of report {self._snapshot.number}. "
             "The report and its photos appear as they were submitted and cannot be edited. "
