@@ -40,7 +40,7 @@ export function AppText({ variant = 'body', color, className, style, ...props }:
   return (
     <Text
       maxFontSizeMultiplier={MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
-      className={clsx(VARIANT_CLASSES[variant], className)}
+      className={clsx('min-w-0', VARIANT_CLASSES[variant], className)}
       style={[{ color: colors[color ?? defaultColor] }, style]}
       {...props}
     />

@@ -29,5 +29,5 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
 
 /** Badges under a row's text, on as many lines as they need. */
 export function BadgeRow({ children }: PropsWithChildren) {
-  return <View className="flex-row flex-wrap gap-1.5 pt-1">{children}</View>
+  return <View className="flex-row flex-wrap items-center gap-1.5 pt-1">{children}</View>
 }

@@ -1,7 +1,9 @@
 import { clsx } from 'clsx'
-import { ActivityIndicator, Pressable } from 'react-native'
+import type { PropsWithChildren } from 'react'
+import { ActivityIndicator, Pressable, View } from 'react-native'
 
 import { useIsOnline } from '../stores/connectivityStore'
+import { useIsNarrow } from '../theme/fontScale'
 import type { ColorName } from '../theme/tokens'
 import { useTheme } from '../theme/useTheme'
 import { AppText } from './AppText'
@@ -21,6 +23,7 @@ export interface ButtonProps {
   label: string
   onPress: () => void
   variant?: keyof typeof VARIANTS
+  /** Left out with large text, where the label needs the whole width. */
   icon?: IconName
   /** 48 high instead of 56, for use inside a row or a card. */
   isCompact?: boolean
@@ -43,6 +46,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme()
   const isOnline = useIsOnline()
+  const isNarrow = useIsNarrow()
   const look = VARIANTS[variant]
   const isDisabled = props.isDisabled || (props.requiresConnection && !isOnline)
   return (
@@ -62,7 +66,7 @@ export function Button({
     >
       {variant === 'primary' && <Gradient name="primary" />}
       {isBusy && <ActivityIndicator aria-hidden color={colors[look.icon]} />}
-      {!isBusy && icon && <Icon name={icon} color={look.icon} />}
+      {!isBusy && !isNarrow && icon && <Icon name={icon} color={look.icon} />}
       <AppText
         variant={isCompact ? 'rowTitle' : 'button'}
         color={look.label}
@@ -72,4 +76,9 @@ export function Button({
       </AppText>
     </Pressable>
   )
+}
+
+/** Buttons side by side, or stacked where they do not fit. Give each the class `grow`. */
+export function ButtonRow({ children }: PropsWithChildren) {
+  return <View className="flex-row flex-wrap gap-2.5">{children}</View>
 }
