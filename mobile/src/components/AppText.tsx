@@ -1,6 +1,8 @@
 import { clsx } from 'clsx'
+import { use } from 'react'
 import { Text, type TextProps } from 'react-native'
 
+import { MaxFontScaleContext } from '../theme/fontScale'
 import type { ColorName } from '../theme/tokens'
 import { useTheme } from '../theme/useTheme'
 
@@ -21,7 +23,6 @@ const VARIANT_CLASSES = {
 
 export type TextVariant = keyof typeof VARIANT_CLASSES
 
-const MAX_FONT_SCALE = 2
 // Titles start large, so they grow less, as the system's own do, and a long word fits on a line.
 const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   screenTitle: 1.4,
@@ -36,10 +37,11 @@ interface AppTextProps extends TextProps {
 
 export function AppText({ variant = 'body', color, className, style, ...props }: AppTextProps) {
   const { colors } = useTheme()
+  const maxFontScale = use(MaxFontScaleContext)
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'secondary' : 'default'
   return (
     <Text
-      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(MAX_TITLE_FONT_SCALES[variant] ?? maxFontScale, maxFontScale)}
       className={clsx('min-w-0', VARIANT_CLASSES[variant], className)}
       style={[{ color: colors[color ?? defaultColor] }, style]}
       {...props}

@@ -1,7 +1,13 @@
+import { createContext } from 'react'
 import { useWindowDimensions } from 'react-native'
+
+export const MAX_FONT_SCALE = 2
 
 /** The limit for text that does not scroll away, which would otherwise crowd out the content. */
 export const MAX_FIXED_FONT_SCALE = 1.4
+
+/** The limit of every `AppText` inside the provider. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE)
 
 // Both are widths in dp divided by the font scale.
 const MIN_ROW_WIDTH = 270

@@ -2,6 +2,7 @@ import { clsx } from 'clsx'
 import { type ReactNode, type Ref, useState } from 'react'
 import { TextInput, type TextInputProps, View } from 'react-native'
 
+import { MAX_FONT_SCALE } from '../../theme/fontScale'
 import { useTheme } from '../../theme/useTheme'
 import { Icon, type IconName } from '../Icon'
 
@@ -44,7 +45,7 @@ export function InputBox({
       )}
       <TextInput
         placeholderTextColor={colors.secondary}
-        maxFontSizeMultiplier={isCode ? 1.3 : 2}
+        maxFontSizeMultiplier={isCode ? 1.3 : MAX_FONT_SCALE}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={clsx(
           'min-w-0 flex-1 px-3.5 py-3 text-default outline-none',

@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, View } from 'react-native'
+import { View } from 'react-native'
 
-import { useTheme } from '../../theme/useTheme'
-import { Button } from '../Button'
 import { SectionHeader } from '../Section'
+import { NextPageStatus } from '../states/NextPageStatus'
 import { getVisibleData, type QueryState, QueryView } from '../states/QueryView'
 import { ScreenFrame, type ScreenFrameProps, useContentPadding } from './ScreenFrame'
 import { useRefreshControl } from './useRefreshControl'
@@ -71,27 +69,14 @@ export function ListScaffold<Item extends { id: string }>({
         contentContainerStyle={padding}
         ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
         ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
-        ListFooterComponent={<NextPageStatus query={query} onRetry={fetchNextPage} />}
+        ListFooterComponent={
+          <NextPageStatus
+            isLoading={query.isFetchingNextPage}
+            hasFailed={query.isFetchNextPageError}
+            onRetry={fetchNextPage}
+          />
+        }
       />
     </ScreenFrame>
   )
-}
-
-function NextPageStatus({
-  query,
-  onRetry,
-}: {
-  query: ListQueryState<unknown>
-  onRetry: () => void
-}) {
-  const { t } = useTranslation()
-  const { colors } = useTheme()
-  if (query.isFetchingNextPage) {
-    return (
-      <ActivityIndicator aria-label={t('common.loading')} color={colors.link} className="p-4" />
-    )
-  }
-  return query.isFetchNextPageError ? (
-    <Button label={t('states.retryNextPage')} variant="secondary" onPress={onRetry} />
-  ) : null
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { MAX_FIXED_FONT_SCALE, MaxFontScaleContext } from '../../theme/fontScale'
 import { GUTTER } from '../../theme/tokens'
 import { OfflineBanner } from '../states/OfflineBanner'
 import { AppBar } from './AppBar'
@@ -59,7 +60,7 @@ export function ScreenFrame({
             className="gap-2 border-t border-card-edge bg-card px-4 pt-3"
             style={{ paddingBottom: bottomInset + 12 }}
           >
-            {footer}
+            <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>{footer}</MaxFontScaleContext>
           </View>
         ) : null}
       </KeyboardAvoidingView>

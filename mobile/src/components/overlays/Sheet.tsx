@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { MAX_FIXED_FONT_SCALE } from '../../theme/fontScale'
+import { MAX_FIXED_FONT_SCALE, MaxFontScaleContext } from '../../theme/fontScale'
 import { AppText } from '../AppText'
 import { IconButton } from '../IconButton'
 import { KeyboardScrollView } from '../layouts/KeyboardScrollView'
@@ -90,7 +90,13 @@ export function Sheet({
                 {children}
               </KeyboardScrollView>
             )}
-            {props.footer ? <View className="gap-2 px-4 pb-4 pt-2">{props.footer}</View> : null}
+            {props.footer ? (
+              <View className="gap-2 px-4 pb-4 pt-2">
+                <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+                  {props.footer}
+                </MaxFontScaleContext>
+              </View>
+            ) : null}
           </View>
         </KeyboardAvoidingView>
       </View>

@@ -62,3 +62,12 @@ export function NoResultsView({ onClear }: { onClear: () => void }) {
     />
   )
 }
+
+/** An empty section of a screen that has other content. */
+export function EmptyCard({ message }: { message: string }) {
+  return (
+    <Card>
+      <AppText color="secondary">{message}</AppText>
+    </Card>
+  )
+}
