@@ -1,7 +1,9 @@
+import { clsx } from 'clsx'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
 
+import { useIsNarrow } from '../theme/fontScale'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { PhotoViewer } from './overlays/PhotoViewer'
@@ -22,12 +24,14 @@ interface PhotoGridProps {
   onRemove?: (photoId: string) => void
 }
 
-const TILE_CLASSES = 'h-24 w-24 overflow-hidden rounded-input active:opacity-70'
-
 /** Thumbnails that open full screen. With `onAdd` and `onRemove` it edits the set. */
 export function PhotoGrid({ photos, cachePolicy = 'memory', onAdd, onRemove }: PhotoGridProps) {
   const { t } = useTranslation()
   const [openPath, setOpenPath] = useState<string | null>(null)
+  const tileClasses = clsx(
+    'overflow-hidden rounded-input active:opacity-70',
+    useIsNarrow() ? 'h-44 w-44' : 'h-24 w-24',
+  )
   return (
     <View className="flex-row flex-wrap gap-2">
       {photos.map((photo, index) => (
@@ -36,7 +40,7 @@ export function PhotoGrid({ photos, cachePolicy = 'memory', onAdd, onRemove }: P
             role="button"
             aria-label={t('photos.open', { number: index + 1 })}
             onPress={() => setOpenPath(photo.path)}
-            className={`${TILE_CLASSES} bg-neutral-fill`}
+            className={`${tileClasses} bg-neutral-fill`}
           >
             <RemoteImage
               path={photo.path}
@@ -65,7 +69,7 @@ export function PhotoGrid({ photos, cachePolicy = 'memory', onAdd, onRemove }: P
         <Pressable
           role="button"
           onPress={() => onAdd()}
-          className={`${TILE_CLASSES} items-center justify-center gap-1 bg-info-fill`}
+          className={`${tileClasses} items-center justify-center gap-1 bg-info-fill`}
         >
           <Icon name="camera" size={24} color="info" />
           <AppText variant="badge" color="info" maxFontSizeMultiplier={1.4}>

@@ -13,10 +13,10 @@ export const MaxFontScaleContext = createContext(MAX_FONT_SCALE)
 const MIN_ROW_WIDTH = 270
 const MIN_BAR_WIDTH = 300
 
-/** True when the screen is too narrow at the current font scale for text beside other content. */
-export function useIsNarrow(): boolean {
+/** True when content that needs `minWidth` dp at the default font scale must stack to fit. */
+export function useIsNarrow(minWidth = MIN_ROW_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions()
-  return width / fontScale < MIN_ROW_WIDTH
+  return width / fontScale < minWidth
 }
 
 /** The `maxFontSizeMultiplier` at which a word still fits between the controls of a bar. */
