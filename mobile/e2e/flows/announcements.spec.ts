@@ -69,3 +69,15 @@ test('Home walks the admin of a new church through the first steps', async ({ op
 
   await admin.expectText('1 of 4 steps done')
 })
+
+test('Home asks an admin for a street address until the campus has one', async ({ openPhone }) => {
+  const admin = await openPhone()
+  await createChurch(admin)
+
+  await admin.tap(/^Add your street address/)
+  await admin.type('Street address', '12 Hill Road')
+  await admin.tap('Save')
+
+  await admin.expectText('Set up your team')
+  await admin.expectNoText('Add your street address')
+})

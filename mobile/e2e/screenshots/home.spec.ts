@@ -1,7 +1,21 @@
 import { createChurch } from '../support/accounts'
 import { postAnnouncement } from '../support/announcements'
 import { captureScreen } from '../support/capture'
-import { test } from '../support/fixtures'
+import { expect, test } from '../support/fixtures'
+import type { Phone } from '../support/Phone'
+
+const ANNOUNCEMENT_LIST_URL = /\/announcements(\?|$)/
+
+/** Leaves requests to `url` unanswered until the returned function is called, then returns 500. */
+async function holdRequests({ page }: Phone, url: RegExp): Promise<() => void> {
+  let failRequests = () => {}
+  const failure = new Promise<void>((resolve) => (failRequests = resolve))
+  await page.route(url, async (route) => {
+    await failure
+    await route.fulfill({ status: 500, json: { code: 'internal_error' } })
+  })
+  return failRequests
+}
 
 test('home, alerts and announcements', async ({ signInAs }) => {
   const phone = await signInAs('dana')
@@ -43,7 +57,53 @@ test('home of a new church', async ({ openPhone }) => {
   await phone.expectText('Set up your team')
   await captureScreen(phone, 'home-new-church')
 
+  await phone.findControl('Not now').scrollIntoViewIfNeeded()
+  await captureScreen(phone, 'home-prompts')
+
   await phone.tap('Alerts')
   await phone.expectText('No alerts')
   await captureScreen(phone, 'alerts-empty')
+})
+
+test('the states of a list', async ({ signInAs }) => {
+  const phone = await signInAs('dana')
+  const failRequests = await holdRequests(phone, ANNOUNCEMENT_LIST_URL)
+  await phone.tap('See all announcements')
+  await expect(phone.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible()
+  await captureScreen(phone, 'state-loading')
+
+  failRequests()
+  await phone.expectText('This didn’t load')
+  await captureScreen(phone, 'state-error')
+
+  await phone.page.route(ANNOUNCEMENT_LIST_URL, (route) =>
+    route.fulfill({ status: 403, json: { code: 'forbidden' } }),
+  )
+  await phone.tap('Retry')
+  await phone.expectText('No access')
+  await captureScreen(phone, 'state-no-access')
+
+  await phone.tap('Go back')
+  await phone.setConnected(false)
+  await phone.tap('More', 'Settings', 'Signed-in devices')
+  await phone.expectText('Not available offline')
+  await captureScreen(phone, 'state-offline')
+})
+
+test('the states of a form', async ({ signInAs }) => {
+  const phone = await signInAs('dana', { withContent: false })
+  await phone.tap('Post an announcement')
+  await phone.type('Title', 'Side gate is locked')
+  await phone.type('Message', 'Use the north doors this week.')
+  const failRequests = await holdRequests(phone, ANNOUNCEMENT_LIST_URL)
+  await phone.tap('Post')
+  await captureScreen(phone, 'state-saving')
+
+  failRequests()
+  await phone.expectText(/^Something went wrong/)
+  await captureScreen(phone, 'state-save-failed')
+
+  await phone.tap('Back')
+  await phone.expectText('Leave without saving?')
+  await captureScreen(phone, 'state-discard')
 })

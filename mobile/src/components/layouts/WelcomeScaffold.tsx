@@ -1,11 +1,14 @@
+import { clsx } from 'clsx'
 import type { PropsWithChildren } from 'react'
 import { View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useIsNarrow } from '../../theme/fontScale'
 import { GUTTER } from '../../theme/tokens'
 import { AppText } from '../AppText'
 import { BrandMark } from '../BrandMark'
+import { Card } from '../Card'
 import { Backdrop } from './Backdrop'
 
 // Keeps the hint and the button under the focused field above the keyboard.
@@ -18,6 +21,7 @@ export function WelcomeScaffold({
   children,
 }: PropsWithChildren<{ title: string; subtitle: string }>) {
   const insets = useSafeAreaInsets()
+  const isNarrow = useIsNarrow()
   return (
     <View className="flex-1">
       <Backdrop />
@@ -27,7 +31,7 @@ export function WelcomeScaffold({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ padding: GUTTER, paddingBottom: insets.bottom + GUTTER }}
         >
-          <View className="gap-1 px-2 pb-7 pt-12">
+          <View className={clsx('gap-1', isNarrow ? 'pb-4' : 'px-2 pb-7 pt-12')}>
             <BrandMark />
             <AppText role="heading" variant="screenTitle" className="pt-3 text-center">
               {title}
@@ -40,5 +44,15 @@ export function WelcomeScaffold({
         </KeyboardAwareScrollView>
       </View>
     </View>
+  )
+}
+
+/** The card that holds the screen's form. */
+export function WelcomeCard({ children }: PropsWithChildren) {
+  const isNarrow = useIsNarrow()
+  return (
+    <Card isFlush className={clsx('gap-4', isNarrow ? 'p-4' : 'p-6')}>
+      {children}
+    </Card>
   )
 }

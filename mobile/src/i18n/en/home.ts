@@ -7,6 +7,10 @@ export const home = {
   openProfile: 'Your profile',
   newReport: 'New report',
   seeAll: 'See all',
+  missingAddress: {
+    title: 'Add your street address',
+    hint: 'A volunteer at {{campus}} reads it to the dispatcher in an emergency.',
+  },
   setup: {
     title: 'Set up your team',
     progress: '{{doneCount}} of {{stepCount}} steps done',

@@ -34,6 +34,7 @@ export const onboarding = {
   deactivated:
     'An admin has turned off your access. Ask them to turn it back on, or join another church.',
   inviteCode: 'Invite code',
+  inviteCodeHint: 'It has 8 letters and numbers. No invite? Ask your team’s admin.',
   join: 'Join church',
   createPrompt: 'Starting a team?',
   createPromptDetail: 'Create your church and invite volunteers.',

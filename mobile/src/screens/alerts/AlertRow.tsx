@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import type { AlertRead } from '../../api/generated/types.gen'
 import { AppText } from '../../components/AppText'
-import { Badge } from '../../components/Badge'
+import { Badge, BadgeRow } from '../../components/Badge'
 import { ListRow } from '../../components/ListRow'
 import { AlertKindTile } from './AlertKindTile'
 
@@ -25,11 +24,11 @@ export function AlertRow({ alert, timeText, onPress }: AlertRowProps) {
       subtitleLineCount={alert.kind === 'announcement' ? 2 : undefined}
       onPress={onPress}
     >
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
+      <BadgeRow>
         {!alert.isRead && <Badge label={t('alerts.unread')} tone="info" />}
         {alert.isDrill && <Badge label={t('alerts.drill')} tone="warning" />}
         <AppText variant="caption">{timeText}</AppText>
-      </View>
+      </BadgeRow>
     </ListRow>
   )
 }

@@ -8,6 +8,7 @@ import { Avatar } from '../../components/Avatar'
 import { IconButton } from '../../components/IconButton'
 import { useMembership } from '../../hooks/useMembership'
 import { useNow } from '../../hooks/useNow'
+import { useMaxBarFontScale } from '../../theme/fontScale'
 import { getFirstName } from '../../utils/text'
 
 const CLOCK_INTERVAL_MS = 60_000
@@ -24,6 +25,7 @@ export function GreetingBar({ unreadAlertCount }: { unreadAlertCount: number }) 
   const { navigate } = useNavigation()
   const insets = useSafeAreaInsets()
   const membership = useMembership()
+  const maxFontScale = useMaxBarFontScale()
   // The greeting is for the person, so it follows the phone's clock.
   const dayPeriod = getDayPeriod(new Date(useNow(CLOCK_INTERVAL_MS)).getHours())
 
@@ -38,10 +40,15 @@ export function GreetingBar({ unreadAlertCount }: { unreadAlertCount: number }) 
         <Avatar person={membership} size={48} />
       </Pressable>
       <View className="flex-1">
-        <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>
           {t(`home.greeting.${dayPeriod}`, { name: getFirstName(membership.name) })}
         </AppText>
-        <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {membership.church.name}
         </AppText>
       </View>

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
-import { Button } from '../../components/Button'
+import { Button, ButtonRow } from '../../components/Button'
 import { DetailScaffold } from '../../components/layouts/DetailScaffold'
 import { getVisibleData } from '../../components/states/QueryView'
 import { useHome } from '../../hooks/home'
@@ -17,6 +16,7 @@ import { UnsentReportsSection } from '../incidents/UnsentReportsSection'
 import { NextShiftsSection } from '../schedule/NextShiftsSection'
 import { MyTasksSection } from '../tasks/MyTasksSection'
 import { GreetingBar } from './GreetingBar'
+import { MissingAddressPrompt } from './MissingAddressPrompt'
 import { SetupCard } from './SetupCard'
 
 export function HomeScreen() {
@@ -35,7 +35,7 @@ export function HomeScreen() {
       header={
         <>
           {loadedHome ? <CurrentDutySection home={loadedHome} /> : <ActiveEmergencyList />}
-          <View className="flex-row flex-wrap gap-3">
+          <ButtonRow>
             <GetHelpButton />
             <Button
               label={t('home.newReport')}
@@ -44,7 +44,7 @@ export function HomeScreen() {
               className="grow"
               onPress={() => navigate('IncidentForm')}
             />
-          </View>
+          </ButtonRow>
           <UnsentReportsSection />
         </>
       }
@@ -52,6 +52,7 @@ export function HomeScreen() {
       {(home) => (
         <>
           {home.setupProgress && <SetupCard progress={home.setupProgress} />}
+          <MissingAddressPrompt />
           <NotificationPrompt />
           <NextShiftsSection home={home} />
           <MyTasksSection home={home} />

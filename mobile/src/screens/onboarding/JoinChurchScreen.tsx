@@ -6,7 +6,7 @@ import { Card } from '../../components/Card'
 import { SubmitButton } from '../../components/forms/SubmitButton'
 import { TextField } from '../../components/forms/TextField'
 import { IconTile } from '../../components/IconTile'
-import { WelcomeScaffold } from '../../components/layouts/WelcomeScaffold'
+import { WelcomeCard, WelcomeScaffold } from '../../components/layouts/WelcomeScaffold'
 import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
 import { useDeleteAccount } from '../../hooks/offboarding'
@@ -29,11 +29,12 @@ export function JoinChurchScreen({ navigation }: ScreenProps<'JoinChurch'>) {
       subtitle={t('onboarding.joinSubtitle', { email: account?.email })}
     >
       {account?.isDeactivated && <Notice tone="warning" message={t('onboarding.deactivated')} />}
-      <Card isFlush className="gap-4 p-6">
+      <WelcomeCard>
         <TextField
           control={form.control}
           name="code"
           label={t('onboarding.inviteCode')}
+          hint={t('onboarding.inviteCodeHint')}
           autoCapitalize="characters"
           autoCorrect={false}
           isCode
@@ -43,7 +44,7 @@ export function JoinChurchScreen({ navigation }: ScreenProps<'JoinChurch'>) {
           label={t('onboarding.join')}
           onSubmit={(body) => acceptInvite.submit({ body })}
         />
-      </Card>
+      </WelcomeCard>
       <Card isFlush>
         <ListRow
           leading={<IconTile icon="business" />}
@@ -55,7 +56,7 @@ export function JoinChurchScreen({ navigation }: ScreenProps<'JoinChurch'>) {
       <Button label={t('signIn.signOut')} variant="secondary" isCompact onPress={signOut} />
       <Button
         label={t('offboarding.deleteAccount.title')}
-        variant="danger"
+        variant="secondary"
         isCompact
         isBusy={accountDeletion.isPending}
         onPress={accountDeletion.depart}

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next'
 
 import { zAccountUpdate } from '../../api/generated/zod.gen'
 import { Button } from '../../components/Button'
-import { Card } from '../../components/Card'
 import { SubmitButton } from '../../components/forms/SubmitButton'
 import { TextField } from '../../components/forms/TextField'
-import { WelcomeScaffold } from '../../components/layouts/WelcomeScaffold'
+import { WelcomeCard, WelcomeScaffold } from '../../components/layouts/WelcomeScaffold'
 import { useSignOut, useUpdateAccount } from '../../hooks/session'
 import { useAppForm } from '../../hooks/useAppForm'
 
@@ -17,7 +16,7 @@ export function NameScreen() {
 
   return (
     <WelcomeScaffold title={t('onboarding.nameTitle')} subtitle={t('onboarding.nameSubtitle')}>
-      <Card isFlush className="gap-4 p-6">
+      <WelcomeCard>
         <TextField
           control={form.control}
           name="displayName"
@@ -31,7 +30,7 @@ export function NameScreen() {
           label={t('common.continue')}
           onSubmit={(body) => updateAccount.submit({ body })}
         />
-      </Card>
+      </WelcomeCard>
       <Button label={t('signIn.signOut')} variant="secondary" isCompact onPress={signOut} />
     </WelcomeScaffold>
   )

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '../../components/Button'
-import { Card } from '../../components/Card'
-import { WelcomeScaffold } from '../../components/layouts/WelcomeScaffold'
+import { WelcomeCard, WelcomeScaffold } from '../../components/layouts/WelcomeScaffold'
 import { Notice } from '../../components/Notice'
 
 export function RecoveryScreen({ onRecover }: { onRecover: () => void }) {
   const { t } = useTranslation()
   return (
     <WelcomeScaffold title={t('states.crashTitle')} subtitle={t('states.crashMessage')}>
-      <Card isFlush className="gap-4 p-6">
+      <WelcomeCard>
         <Button label={t('states.crashRecover')} icon="refresh" onPress={onRecover} />
         <Notice tone="warning" message={t('states.crashEmergency')} />
-      </Card>
+      </WelcomeCard>
     </WelcomeScaffold>
   )
 }

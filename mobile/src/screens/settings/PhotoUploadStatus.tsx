@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { CodedError } from '../../api/errors'
 import { AppText } from '../../components/AppText'
-import { Button } from '../../components/Button'
+import { Button, ButtonRow } from '../../components/Button'
 import { Notice } from '../../components/Notice'
 import { ProgressBar } from '../../components/ProgressBar'
 import { useOutboxProgress } from '../../hooks/outbox'
@@ -39,7 +39,7 @@ export function PhotoUploadStatus({ entry, onRetry, onDiscard }: PhotoUploadStat
         hasFailed ? describeError(new CodedError(entry.errorCode)) : t('settings.photo.waiting')
       }
     >
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         <Button
           label={t('common.retry')}
           variant="secondary"
@@ -55,7 +55,7 @@ export function PhotoUploadStatus({ entry, onRetry, onDiscard }: PhotoUploadStat
           className="grow"
           onPress={onDiscard}
         />
-      </View>
+      </ButtonRow>
     </Notice>
   )
 }

@@ -36,8 +36,10 @@ export function ProfileCard() {
 
   return (
     <Card className="gap-3">
-      <View className="items-center gap-0.5 py-2">
-        <Avatar person={{ name, photoUrl: upload.queuedUri ?? photoUrl }} size={104} />
+      <View className="gap-0.5 py-2">
+        <View className="items-center">
+          <Avatar person={{ name, photoUrl: upload.queuedUri ?? photoUrl }} size={104} />
+        </View>
         <AppText role="heading" variant="heroTitle" className="pt-2.5 text-center">
           {name}
         </AppText>

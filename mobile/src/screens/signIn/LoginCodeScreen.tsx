@@ -2,14 +2,14 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '../../components/Button'
-import { Card } from '../../components/Card'
 import { Field } from '../../components/forms/Field'
 import { InputBox } from '../../components/forms/InputBox'
-import { WelcomeScaffold } from '../../components/layouts/WelcomeScaffold'
+import { WelcomeCard, WelcomeScaffold } from '../../components/layouts/WelcomeScaffold'
 import { useVerifyLoginCode } from '../../hooks/session'
 import type { ScreenProps } from '../../navigation/types'
 import { ResendButton } from './ResendButton'
-import { SignInSubmit, useSignInRequest } from './SignInSubmit'
+import { SignInSubmit } from './SignInSubmit'
+import { useSignInRequest } from './useSignInRequest'
 
 const CODE_LENGTH = 6
 
@@ -39,7 +39,7 @@ export function LoginCodeScreen({ navigation, route }: ScreenProps<'LoginCode'>)
 
   return (
     <WelcomeScaffold title={t('signIn.codeTitle')} subtitle={t('signIn.codeSubtitle', { email })}>
-      <Card isFlush className="gap-4 p-6">
+      <WelcomeCard>
         <Field
           label={t('signIn.code')}
           hint={t('signIn.codeHint')}
@@ -62,7 +62,7 @@ export function LoginCodeScreen({ navigation, route }: ScreenProps<'LoginCode'>)
           initialWaitSeconds={resendAfterSeconds}
           onSent={() => setCode('')}
         />
-      </Card>
+      </WelcomeCard>
       <Button
         label={t('signIn.changeEmail')}
         variant="secondary"

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { zLoginCodeCreate } from '../../api/generated/zod.gen'
-import { Card } from '../../components/Card'
 import { EMAIL_INPUT, TextField } from '../../components/forms/TextField'
-import { WelcomeScaffold } from '../../components/layouts/WelcomeScaffold'
+import { WelcomeCard, WelcomeScaffold } from '../../components/layouts/WelcomeScaffold'
 import { Notice } from '../../components/Notice'
 import { useRequestLoginCode } from '../../hooks/session'
 import { useAppForm } from '../../hooks/useAppForm'
 import { useSessionStore } from '../../stores/sessionStore'
-import { SignInSubmit, useSignInRequest } from './SignInSubmit'
+import { SignInSubmit } from './SignInSubmit'
+import { useSignInRequest } from './useSignInRequest'
 
 export function SignInScreen({ accessory }: { accessory?: ReactNode }) {
   const { t } = useTranslation()
@@ -30,7 +30,7 @@ export function SignInScreen({ accessory }: { accessory?: ReactNode }) {
   return (
     <WelcomeScaffold title={t('signIn.appName')} subtitle={t('signIn.tagline')}>
       {wasExpired && <Notice tone="warning" message={t('signIn.expired')} />}
-      <Card isFlush className="gap-4 p-6">
+      <WelcomeCard>
         <TextField
           control={form.control}
           name="email"
@@ -42,7 +42,7 @@ export function SignInScreen({ accessory }: { accessory?: ReactNode }) {
           onSubmitEditing={() => sendCode()}
         />
         <SignInSubmit label={t('signIn.sendCode')} state={state} onPress={sendCode} />
-      </Card>
+      </WelcomeCard>
       {accessory}
     </WelcomeScaffold>
   )
