@@ -101,14 +101,14 @@ async def test_list_pages_newest_first(team):
     assert [item["title"] for item in items] == ["Third", "Second", "First"]
 
 
-async def test_list_runs_three_queries(team):
+async def test_list_runs_two_queries(team):
     for author in (team.leader, team.admin, team.leader):
         await post_announcement(author, campusId=team.campus_id)
 
     with record_queries(team.runtime) as queries:
         await team.member.get_json("/announcements")
 
-    assert len(queries) == 3
+    assert len(queries) == 2
 
 
 async def test_edit_is_shown_as_edited(team):

@@ -51,14 +51,14 @@ async def test_history_starts_before_the_given_sequence(team, channel_id):
     assert [item["body"] for item in page["items"]] == ["2", "1"]
 
 
-async def test_history_page_takes_four_queries(team, channel_id):
+async def test_history_page_takes_three_queries(team, channel_id):
     for sender in (team.admin, team.leader, team.member):
         await store_photo_message(team, sender, channel_id)
 
     with record_queries(team.runtime) as queries:
         await list_bodies(team.member, channel_id)
 
-    assert len(queries) == 4
+    assert len(queries) == 3
 
 
 async def test_join_returns_the_sends_and_deletions_missed_offline(team, sockets, channel_id):

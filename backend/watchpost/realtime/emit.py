@@ -17,6 +17,12 @@ from watchpost.models.users import DeviceSession
 from watchpost.schemas.base import ServerEvent, Topic
 from watchpost.schemas.realtime import DataChanged, SessionChanged
 
+_ACTIVE_DEVICES_STATEMENT = (
+    select(DeviceSession.id)
+    .join(Membership, col(Membership.user_id) == DeviceSession.user_id)
+    .where(Membership.status == MembershipStatus.ACTIVE)
+)
+
 
 def emit_to_devices(
     session: Session, device_session_ids: Collection[UUID], event: ServerEvent
@@ -29,20 +35,10 @@ async def emit_to_members(
     session: Session, event: ServerEvent, *membership_conditions: ColumnElement[bool]
 ) -> None:
     """Emit to every device of the active memberships that match `membership_conditions`."""
-    emit_to_devices(session, await list_device_session_ids(session, *membership_conditions), event)
-
-
-async def list_device_session_ids(
-    session: Session, *membership_conditions: ColumnElement[bool]
-) -> list[UUID]:
     if not membership_conditions:
         raise ValueError("membership_conditions must not be empty")
-    device_session_ids = await session.exec(
-        select(DeviceSession.id)
-        .join(Membership, col(Membership.user_id) == DeviceSession.user_id)
-        .where(Membership.status == MembershipStatus.ACTIVE, *membership_conditions)
-    )
-    return list(device_session_ids)
+    device_session_ids = await session.exec(_ACTIVE_DEVICES_STATEMENT.where(*membership_conditions))
+    emit_to_devices(session, device_session_ids.all(), event)
 
 
 async def emit_data_changed(session: Session, church_id: UUID, *topics: Topic) -> None:

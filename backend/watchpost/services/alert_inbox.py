@@ -16,12 +16,19 @@ from watchpost.schemas.alerts import AlertRead, UnreadAlertCountRead
 from watchpost.schemas.base import Page, Topic
 from watchpost.services.actor import Actor
 from watchpost.services.pagination import CREATION_KEY_ADAPTER, Ordering, PageRequest, fetch_page
+from watchpost.services.statements import (
+    ACTOR_ID,
+    bind_actor,
+)
 
 ALERT_RETENTION = timedelta(days=90)
 CHAT_ALERT_RETENTION = timedelta(days=1)
 
 NEWEST_FIRST = Ordering(
     [col(AlertRecord.created_at), col(AlertRecord.id)], CREATION_KEY_ADAPTER, is_descending=True
+)
+_UNREAD_COUNT_STATEMENT = select(func.count()).where(
+    AlertRecord.membership_id == ACTOR_ID, col(AlertRecord.read_at).is_(None), IS_IN_INBOX
 )
 
 
@@ -32,11 +39,7 @@ async def list_alerts(session: Session, actor: Actor, page: PageRequest) -> Page
 
 
 async def count_unread_alerts(session: Session, actor: Actor) -> UnreadAlertCountRead:
-    counts = await session.exec(
-        select(func.count()).where(
-            AlertRecord.membership_id == actor.id, col(AlertRecord.read_at).is_(None), IS_IN_INBOX
-        )
-    )
+    counts = await session.exec(_UNREAD_COUNT_STATEMENT, params=bind_actor(actor))
     return UnreadAlertCountRead(unread_count=counts.one())
 
 

@@ -7,7 +7,7 @@ from datetime import datetime
 from functools import partial
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, text
+from sqlalchemy import any_, text
 from sqlmodel import col, delete, select, update
 
 from watchpost.clock import get_now
@@ -20,6 +20,10 @@ from watchpost.models.users import DeviceSession
 from watchpost.realtime.emit import emit_to_devices
 from watchpost.schemas.alerts import AlertContent, AlertCreated
 from watchpost.services.alert_delivery import deliver_due_alerts, deliver_pending_alerts
+from watchpost.services.statements import (
+    CHURCH_ID,
+    IDS,
+)
 
 # Each distinct content is sent once and expanded to its recipients by the database.
 _INSERT_ALERTS = text("""
@@ -35,6 +39,15 @@ _INSERT_ALERTS = text("""
         subject alertsubject, subject_id uuid, is_drill boolean
     )
 """)
+_RECIPIENTS_STATEMENT = (
+    select(Membership.id, Membership.muted_alert_kinds, DeviceSession.id)
+    .outerjoin(DeviceSession, col(DeviceSession.user_id) == Membership.user_id)
+    .where(
+        Membership.id == any_(IDS),
+        Membership.church_id == CHURCH_ID,
+        Membership.status == MembershipStatus.ACTIVE,
+    )
+)
 
 
 async def create_alerts(
@@ -113,15 +126,8 @@ async def _load_recipients(
     ]
     if not enabled_ids:
         return {}
-    rows = await session.exec(
-        select(Membership.id, Membership.muted_alert_kinds, DeviceSession.id)
-        .outerjoin(DeviceSession, col(DeviceSession.user_id) == Membership.user_id)
-        .where(
-            Membership.id == any_(literal(enabled_ids, ARRAY(Uuid))),
-            Membership.church_id == church.id,
-            Membership.status == MembershipStatus.ACTIVE,
-        )
-    )
+    parameters = {"church_id": church.id, "ids": enabled_ids}
+    rows = await session.exec(_RECIPIENTS_STATEMENT, params=parameters)
     device_ids_by_recipient: dict[UUID, list[UUID]] = {}
     for membership_id, muted_kinds, device_id in rows:
         if contents[membership_id].kind not in muted_kinds:

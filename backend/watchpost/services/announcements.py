@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
@@ -27,12 +26,42 @@ from watchpost.services.alert_inbox import mark_alerts_read
 from watchpost.services.alerts import create_alerts, delete_alerts, rewrite_alerts
 from watchpost.services.campuses import get_open_campus
 from watchpost.services.pagination import CREATION_KEY_ADAPTER, Ordering, PageRequest, fetch_page
-from watchpost.services.people import build_person, build_photo_url, list_active_member_ids
+from watchpost.services.people import PersonColumns, build_photo_url, list_active_member_ids
 from watchpost.services.records import find_retried_create, get_record
+from watchpost.services.statements import ACTOR_ID, CHURCH_ID, NamedRow, bind_actor, select_rows
 
 MAX_ALERT_BODY_LENGTH = 140
 NEWEST_FIRST = Ordering(
     [col(Announcement.created_at), col(Announcement.id)], CREATION_KEY_ADAPTER, is_descending=True
+)
+
+_IS_OWN_RECEIPT = and_(
+    AnnouncementReceipt.announcement_id == Announcement.id,
+    AnnouncementReceipt.membership_id == ACTOR_ID,
+)
+_ANNOUNCEMENT_STATEMENT = (
+    select_rows(
+        col(Announcement.id),
+        col(Announcement.title),
+        col(Announcement.body),
+        col(Announcement.campus_id),
+        col(Announcement.created_at),
+        col(Announcement.edited_at),
+        col(Campus.name).label("campus_name"),
+        col(AnnouncementReceipt.read_at),
+        PersonColumns("author", Membership),
+    )
+    .select_from(Announcement)
+    .join(Membership, col(Membership.id) == Announcement.created_by_id)
+    .outerjoin(Campus, col(Campus.id) == Announcement.campus_id)
+    .outerjoin(AnnouncementReceipt, _IS_OWN_RECEIPT)
+    .where(Announcement.church_id == CHURCH_ID)
+)
+_IS_ADDRESSED_TO_ACTOR = or_(
+    col(Announcement.campus_id).is_(None),
+    col(Announcement.campus_id).in_(
+        select(MembershipCampus.campus_id).where(MembershipCampus.membership_id == ACTOR_ID)
+    ),
 )
 
 
@@ -40,16 +69,11 @@ async def list_announcements(
     session: Session, actor: Actor, page: PageRequest
 ) -> Page[AnnouncementRead]:
     """List all of the church's for a leader, and those addressed to them for a member."""
-    statement = select(Announcement).where(Announcement.church_id == actor.church.id)
+    statement = _ANNOUNCEMENT_STATEMENT.params(bind_actor(actor))
     if not actor.is_leader:
-        own_campus_ids = select(MembershipCampus.campus_id).where(
-            MembershipCampus.membership_id == actor.id
-        )
-        campus_id = col(Announcement.campus_id)
-        statement = statement.where(or_(campus_id.is_(None), campus_id.in_(own_campus_ids)))
-    announcements, next_cursor = await fetch_page(session, statement, NEWEST_FIRST, page)
-    items = await _build_announcements(session, actor, announcements)
-    return Page(items=items, next_cursor=next_cursor)
+        statement = statement.where(_IS_ADDRESSED_TO_ACTOR)
+    rows, next_cursor = await fetch_page(session, statement, NEWEST_FIRST, page)
+    return Page(items=[_build_announcement(actor, row) for row in rows], next_cursor=next_cursor)
 
 
 async def read_announcement(
@@ -57,7 +81,7 @@ async def read_announcement(
 ) -> AnnouncementDetailRead:
     announcement = await get_record(session, actor, Announcement, announcement_id)
     return AnnouncementDetailRead(
-        **dict(await _build_announcement(session, actor, announcement)),
+        **dict(await _load_announcement(session, actor, announcement)),
         recipients=(
             await _list_recipients(session, actor, announcement) if actor.is_leader else None
         ),
@@ -68,7 +92,7 @@ async def create_announcement(
     session: Session, actor: Actor, request: AnnouncementCreate
 ) -> AnnouncementRead:
     if retried := await find_retried_create(session, actor, Announcement, request.id):
-        return await _build_announcement(session, actor, retried)
+        return await _load_announcement(session, actor, retried)
     if request.campus_id:
         await get_open_campus(session, actor, request.campus_id)
     announcement = Announcement(church_id=actor.church.id, created_by_id=actor.id, **dict(request))
@@ -76,7 +100,7 @@ async def create_announcement(
     recipient_ids = await _list_recipient_ids(session, announcement)
     await create_alerts(session, actor.church, recipient_ids, build_alert_content(announcement))
     await emit_data_changed(session, actor.church.id, Topic.ANNOUNCEMENTS)
-    return await _build_announcement(session, actor, announcement)
+    return await _load_announcement(session, actor, announcement)
 
 
 async def update_announcement(
@@ -85,7 +109,7 @@ async def update_announcement(
     """Apply an edit. It alerts only the members that a change of campus newly addresses."""
     announcement = await _lock_editable_announcement(session, actor, announcement_id)
     if update == AnnouncementUpdate.model_validate(announcement):
-        return await _build_announcement(session, actor, announcement)
+        return await _load_announcement(session, actor, announcement)
     if update.campus_id and update.campus_id != announcement.campus_id:
         await get_open_campus(session, actor, update.campus_id)
 
@@ -97,7 +121,7 @@ async def update_announcement(
     await rewrite_alerts(session, content)
     await create_alerts(session, actor.church, recipient_ids - previous_ids - {actor.id}, content)
     await emit_data_changed(session, actor.church.id, Topic.ANNOUNCEMENTS, Topic.ALERTS)
-    return await _build_announcement(session, actor, announcement)
+    return await _load_announcement(session, actor, announcement)
 
 
 async def delete_announcement(session: Session, actor: Actor, announcement_id: UUID) -> None:
@@ -126,15 +150,15 @@ async def mark_announcement_read(session: Session, actor: Actor, announcement_id
         )
 
 
-def _can_edit(actor: Actor, announcement: Announcement) -> bool:
-    return actor.is_admin or (actor.is_leader and announcement.created_by_id == actor.id)
+def _can_edit(actor: Actor, author_id: UUID | None) -> bool:
+    return actor.is_admin or (actor.is_leader and author_id == actor.id)
 
 
 async def _lock_editable_announcement(
     session: Session, actor: Actor, announcement_id: UUID
 ) -> Announcement:
     announcement = await get_record(session, actor, Announcement, announcement_id, lock=True)
-    if not _can_edit(actor, announcement):
+    if not _can_edit(actor, announcement.created_by_id):
         raise ForbiddenError("Only the author or an admin can change an announcement.")
     return announcement
 
@@ -185,47 +209,26 @@ def build_alert_content(announcement: Announcement) -> AlertContent:
     )
 
 
-async def _build_announcement(
+async def _load_announcement(
     session: Session, actor: Actor, announcement: Announcement
 ) -> AnnouncementRead:
-    items = await _build_announcements(session, actor, [announcement])
-    if not items:
+    statement = _ANNOUNCEMENT_STATEMENT.where(Announcement.id == announcement.id)
+    row = (await session.exec(statement, params=bind_actor(actor))).first()
+    if row is None:
         raise NotFoundError(f"Announcement {announcement.id} was removed during the request.")
-    return items[0]
+    return _build_announcement(actor, row)
 
 
-async def _build_announcements(
-    session: Session, actor: Actor, announcements: Sequence[Announcement]
-) -> list[AnnouncementRead]:
-    if not announcements:
-        return []
-    rows = await session.exec(
-        select(Announcement, Membership, Campus.name, AnnouncementReceipt.read_at)
-        .select_from(Announcement)
-        .join(Membership, col(Membership.id) == Announcement.created_by_id)
-        .outerjoin(Campus, col(Campus.id) == Announcement.campus_id)
-        .outerjoin(
-            AnnouncementReceipt,
-            and_(
-                AnnouncementReceipt.announcement_id == Announcement.id,
-                AnnouncementReceipt.membership_id == actor.id,
-            ),
-        )
-        .where(col(Announcement.id).in_([announcement.id for announcement in announcements]))
-        .order_by(*(column.desc() for column in NEWEST_FIRST.columns))
+def _build_announcement(actor: Actor, row: NamedRow) -> AnnouncementRead:
+    return AnnouncementRead(
+        id=row.id,
+        title=row.title,
+        body=row.body,
+        campus_id=row.campus_id,
+        campus_name=row.campus_name,
+        author=row.author,
+        created_at=actor.church.to_local(row.created_at),
+        edited_at=actor.church.to_optional_local(row.edited_at),
+        is_read=row.read_at is not None or row.author.id == actor.id,
+        can_edit=_can_edit(actor, row.author.id),
     )
-    return [
-        AnnouncementRead(
-            id=announcement.id,
-            title=announcement.title,
-            body=announcement.body,
-            campus_id=announcement.campus_id,
-            campus_name=campus_name,
-            author=build_person(author),
-            created_at=actor.church.to_local(announcement.created_at),
-            edited_at=actor.church.to_optional_local(announcement.edited_at),
-            is_read=read_at is not None or author.id == actor.id,
-            can_edit=_can_edit(actor, announcement),
-        )
-        for announcement, author, campus_name, read_at in rows
-    ]

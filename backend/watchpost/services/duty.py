@@ -29,6 +29,11 @@ from watchpost.services.schedule.slots import (
     load_assignments,
     lock_shifts,
 )
+from watchpost.services.statements import (
+    ACTOR_ID,
+    NOW,
+    bind_actor,
+)
 
 CHECK_IN_LEAD_TIME = timedelta(hours=1)
 CURRENT_DUTY_HORIZON = timedelta(hours=24)
@@ -68,31 +73,51 @@ class Duty:
         return self.check_in_opens_at <= get_now() < self.event.ends_at
 
 
+def _is_under_way(lead_time: timedelta) -> ColumnElement[bool]:
+    return and_(col(Event.starts_at) <= NOW + lead_time, col(Event.ends_at) > NOW)
+
+
+def _select_own_events(lead_time: timedelta) -> SelectOfScalar[Event]:
+    return (
+        select(Event)
+        .join(Shift)
+        .join(ShiftAssignment)
+        .where(ShiftAssignment.membership_id == ACTOR_ID, IS_UNDECLINED, _is_under_way(lead_time))
+        .correlate(None)
+    )
+
+
+_IS_CURRENT_CHECK_IN = and_(
+    col(CheckIn.assignment_id) == ShiftAssignment.id,
+    col(CheckIn.checked_in_at) >= col(Event.starts_at) - MAX_CHECK_IN_AGE_AT_START,
+)
+# `select` is typed for four entities at most.
+_DUTY_STATEMENT = (
+    Select[*tuple[Any, ...]](
+        ShiftAssignment, Shift, Event, Campus, Membership, col(CheckIn.checked_in_at)
+    )
+    .join(Shift, col(Shift.id) == ShiftAssignment.shift_id)
+    .join(Event, col(Event.id) == Shift.event_id)
+    .join(Campus, col(Campus.id) == Event.campus_id)
+    .join(Membership, col(Membership.id) == ShiftAssignment.membership_id)
+    .outerjoin(CheckIn, _IS_CURRENT_CHECK_IN)
+    .where(IS_UNDECLINED, col(Membership.status) != MembershipStatus.DEACTIVATED)
+    .order_by(col(Event.starts_at), col(Event.id), Shift.role_name, Membership.name)
+)
+_CURRENT_EVENT_ID = (
+    _select_own_events(CURRENT_DUTY_HORIZON)
+    .with_only_columns(col(Event.id))
+    .order_by(col(Event.starts_at), col(Event.id))
+    .limit(1)
+    .scalar_subquery()
+)
+_CURRENT_DUTIES_STATEMENT = _DUTY_STATEMENT.where(col(Event.id) == _CURRENT_EVENT_ID)
+
+
 async def load_duties(
     session: Session, church_id: UUID, *conditions: ColumnElement[bool]
 ) -> list[Duty]:
-    is_current_check_in = and_(
-        col(CheckIn.assignment_id) == ShiftAssignment.id,
-        col(CheckIn.checked_in_at) >= col(Event.starts_at) - MAX_CHECK_IN_AGE_AT_START,
-    )
-    # `select` is typed for four entities at most.
-    statement = (
-        Select[*tuple[Any, ...]](
-            ShiftAssignment, Shift, Event, Campus, Membership, col(CheckIn.checked_in_at)
-        )
-        .join(Shift, col(Shift.id) == ShiftAssignment.shift_id)
-        .join(Event, col(Event.id) == Shift.event_id)
-        .join(Campus, col(Campus.id) == Event.campus_id)
-        .join(Membership, col(Membership.id) == ShiftAssignment.membership_id)
-        .outerjoin(CheckIn, is_current_check_in)
-        .where(
-            col(Event.church_id) == church_id,
-            IS_UNDECLINED,
-            col(Membership.status) != MembershipStatus.DEACTIVATED,
-            *conditions,
-        )
-        .order_by(col(Event.starts_at), col(Event.id), Shift.role_name, Membership.name)
-    )
+    statement = _DUTY_STATEMENT.where(col(Event.church_id) == church_id, *conditions)
     return [Duty(*row) for row in await session.exec(statement)]
 
 
@@ -105,15 +130,8 @@ async def load_current_duties(
 
 async def read_current_duty(session: Session, actor: Actor) -> CurrentDutyRead | None:
     """Return the actor's shift that is under way, or else the next within 24 hours."""
-    event_id = (
-        _select_own_events(actor, CURRENT_DUTY_HORIZON)
-        .with_only_columns(col(Event.id))
-        .order_by(col(Event.starts_at), col(Event.id))
-        .limit(1)
-    )
-    duties = await load_duties(
-        session, actor.church.id, col(Event.id) == event_id.scalar_subquery()
-    )
+    rows = await session.exec(_CURRENT_DUTIES_STATEMENT, params=bind_actor(actor))
+    duties = [Duty(*row) for row in rows]
     own_duties = [duty for duty in duties if duty.membership.id == actor.id]
     if not own_duties:
         return None
@@ -138,8 +156,10 @@ async def list_duty_roster(
         member_campus_ids = select(MembershipCampus.campus_id).where(
             MembershipCampus.membership_id == actor.id
         )
-        serving_campus_ids = _select_own_events(actor, CHECK_IN_LEAD_TIME).with_only_columns(
-            col(Event.campus_id)
+        serving_campus_ids = (
+            _select_own_events(CHECK_IN_LEAD_TIME)
+            .with_only_columns(col(Event.campus_id))
+            .params(bind_actor(actor))
         )
         is_at_campus = col(Event.campus_id).in_(member_campus_ids.union(serving_campus_ids))
     duties = await load_current_duties(session, actor.church.id, is_at_campus)
@@ -196,25 +216,6 @@ def _build_roster_entry(actor: Actor, duty: Duty) -> DutyRosterEntryRead:
         phone=(duty.membership.phone or None) if is_on_duty else None,
         can_check_in=can_change and not is_on_duty,
         can_undo_check_in=can_change and is_on_duty,
-    )
-
-
-def _is_under_way(lead_time: timedelta) -> ColumnElement[bool]:
-    now = get_now()
-    return and_(col(Event.starts_at) <= now + lead_time, col(Event.ends_at) > now)
-
-
-def _select_own_events(actor: Actor, lead_time: timedelta) -> SelectOfScalar[Event]:
-    return (
-        select(Event)
-        .join(Shift)
-        .join(ShiftAssignment)
-        .where(
-            col(ShiftAssignment.membership_id) == actor.id,
-            IS_UNDECLINED,
-            _is_under_way(lead_time),
-        )
-        .correlate(None)
     )
 
 

@@ -1,9 +1,12 @@
 """Lookups of memberships that every domain uses."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable
+from collections.abc import Callable, Collection, Iterable, Sequence
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import any_
+from sqlalchemy.orm import Bundle
 from sqlmodel import col, select
 
 from watchpost.database import Session
@@ -12,6 +15,34 @@ from watchpost.models.members import LEADER_ROLES, Membership, MembershipCampus,
 from watchpost.schemas.members import PersonRead, TeammateRead
 from watchpost.services.actor import Actor
 from watchpost.services.records import get_records
+from watchpost.services.statements import (
+    IDS,
+    NamedRow,
+)
+
+_PEOPLE_STATEMENT = select(Membership.id, Membership.name, Membership.photo_id).where(
+    Membership.id == any_(IDS)
+)
+
+
+class PersonColumns(Bundle[PersonRead | None]):
+    """Selects a joined membership as a `PersonRead`, or None if an outer join found no row."""
+
+    def __init__(self, name: str, membership: type[Membership]) -> None:
+        super().__init__(name, col(membership.id), col(membership.name), col(membership.photo_id))
+
+    def create_row_processor(
+        self, query: object, procs: Sequence[Callable[[NamedRow], Any]], labels: Sequence[str]
+    ) -> Callable[[NamedRow], PersonRead | None]:
+        get_id, get_name, get_photo_id = procs
+
+        def build_optional_person(row: NamedRow) -> PersonRead | None:
+            if get_id(row) is None:
+                return None
+            photo_url = build_photo_url(get_photo_id(row))
+            return PersonRead(id=get_id(row), name=get_name(row), photo_url=photo_url)
+
+        return build_optional_person
 
 
 def build_person(membership: Membership) -> PersonRead:
@@ -31,11 +62,7 @@ async def load_people(
     distinct_ids = {membership_id for membership_id in membership_ids if membership_id}
     if not distinct_ids:
         return {}
-    rows = await session.exec(
-        select(Membership.id, Membership.name, Membership.photo_id).where(
-            col(Membership.id).in_(distinct_ids)
-        )
-    )
+    rows = await session.exec(_PEOPLE_STATEMENT, params={"ids": list(distinct_ids)})
     return {
         membership_id: PersonRead(id=membership_id, name=name, photo_url=build_photo_url(photo_id))
         for membership_id, name, photo_id in rows

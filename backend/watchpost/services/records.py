@@ -1,34 +1,48 @@
 """Church scoping, idempotent creates and locks, for every `ChurchRecord` table."""
 
 from collections.abc import Collection
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import bindparam, func
 from sqlmodel import col, select
+from sqlmodel.sql.expression import SelectOfScalar
 
 from watchpost.database import Session
 from watchpost.errors import AlreadyCreatedError, IdConflictError, NotFoundError
 from watchpost.models.base import ChurchRecord
 from watchpost.services.actor import Actor
+from watchpost.services.statements import (
+    CHURCH_ID,
+)
 
 RecordT = TypeVar("RecordT", bound=ChurchRecord)
+
+_LOCK_STATEMENT = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
 
 
 async def get_record(
     session: Session, actor: Actor, table: type[RecordT], record_id: UUID, *, lock: bool = False
 ) -> RecordT:
     """Load a row of the actor's church. Another church's id is reported as not found."""
-    statement = select(table).where(table.id == record_id, table.church_id == actor.church.id)
-    if lock:
-        # FOR NO KEY UPDATE does not block inserts that only refer to the row.
-        statement = statement.with_for_update(key_share=True).execution_options(
-            populate_existing=True
-        )
-    record = (await session.exec(statement)).first()
+    statement = _build_record_statement(table, lock)
+    parameters = {"record_id": record_id, "church_id": actor.church.id}
+    record: RecordT | None = (await session.exec(statement, params=parameters)).first()
     if record is None:
         raise NotFoundError(f"{table.__name__} {record_id} does not exist.")
     return record
+
+
+@cache
+def _build_record_statement(table: type[ChurchRecord], lock: bool) -> SelectOfScalar[Any]:
+    statement = select(table).where(
+        table.id == bindparam("record_id"), table.church_id == CHURCH_ID
+    )
+    if not lock:
+        return statement
+    # FOR NO KEY UPDATE does not block inserts that only refer to the row.
+    return statement.with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
 async def get_records(
@@ -61,4 +75,4 @@ async def find_retried_create(
 
 async def acquire_lock(session: Session, key: str) -> None:
     """Serialize the transactions that use `key`, until this one ends."""
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+    await session.exec(_LOCK_STATEMENT, params={"key": key})

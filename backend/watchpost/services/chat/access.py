@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists
+from sqlalchemy import ColumnElement, bindparam, exists
 from sqlmodel import and_, col, or_, select
 
 from watchpost.database import Session
@@ -10,6 +10,10 @@ from watchpost.errors import ApiError, NotFoundError
 from watchpost.models.chat import Channel, ChannelKind, ChannelMember
 from watchpost.models.members import Membership, MembershipCampus
 from watchpost.services.actor import Actor
+from watchpost.services.statements import (
+    ACTOR_ID,
+    bind_actor,
+)
 
 # Relates a `Channel` row to a `Membership` row of any status.
 IS_CHANNEL_MEMBER = and_(
@@ -32,6 +36,12 @@ IS_CHANNEL_MEMBER = and_(
         .correlate_except(ChannelMember),
     ),
 )
+_CHANNEL_STATEMENT = select(Channel).where(
+    Channel.id == bindparam("channel_id"), IS_CHANNEL_MEMBER, Membership.id == ACTOR_ID
+)
+_LOCKED_CHANNEL_STATEMENT = _CHANNEL_STATEMENT.with_for_update(
+    of=Channel, key_share=True
+).execution_options(populate_existing=True)
 
 
 class ChannelKindError(ApiError):
@@ -49,12 +59,11 @@ async def get_channel(
     session: Session, actor: Actor, channel_id: UUID, *, lock: bool = False
 ) -> Channel:
     """Load a channel that the actor is in. Any other is reported as not found, to admins too."""
-    statement = select(Channel).where(build_member_condition(channel_id), Membership.id == actor.id)
-    if lock:
-        statement = statement.with_for_update(of=Channel, key_share=True).execution_options(
-            populate_existing=True
-        )
-    channel = (await session.exec(statement)).first()
+    channels = await session.exec(
+        _LOCKED_CHANNEL_STATEMENT if lock else _CHANNEL_STATEMENT,
+        params={**bind_actor(actor), "channel_id": channel_id},
+    )
+    channel = channels.first()
     if channel is None:
         raise NotFoundError(f"Channel {channel_id} does not exist.")
     return channel
@@ -67,5 +76,5 @@ async def lock_custom_channel(session: Session, actor: Actor, channel_id: UUID) 
     return channel
 
 
-def can_remove_messages(actor: Actor, channel: Channel) -> bool:
-    return actor.is_leader and channel.kind != ChannelKind.DIRECT
+def can_remove_messages(actor: Actor, kind: ChannelKind) -> bool:
+    return actor.is_leader and kind != ChannelKind.DIRECT

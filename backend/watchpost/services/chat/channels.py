@@ -21,6 +21,23 @@ from watchpost.services.chat.channel_members import (
 from watchpost.services.chat.summaries import list_channel_summaries, read_channel
 from watchpost.services.people import get_teammates
 from watchpost.services.records import find_retried_create
+from watchpost.services.statements import (
+    CHURCH_ID,
+)
+
+_HAS_CHURCH_CHANNEL = exists().where(
+    col(Channel.church_id) == CHURCH_ID, col(Channel.kind) == ChannelKind.CHURCH
+)
+_HAS_CAMPUS_CHANNEL = exists().where(col(Channel.campus_id) == Campus.id)
+# One row for each missing channel: its campus id, or NULL for the church-wide one.
+_MISSING_CHANNELS = union_all(
+    select(Campus.id).where(
+        Campus.church_id == CHURCH_ID, ~col(Campus.is_archived), ~_HAS_CAMPUS_CHANNEL
+    ),
+    select(null()).where(~_HAS_CHURCH_CHANNEL),
+).subquery()
+# The fixed order keeps concurrent inserts from deadlocking.
+_MISSING_CHANNELS_STATEMENT = select(_MISSING_CHANNELS.c.id).order_by(_MISSING_CHANNELS.c.id)
 
 
 async def list_channels(session: Session, actor: Actor) -> list[ChannelRead]:
@@ -30,19 +47,8 @@ async def list_channels(session: Session, actor: Actor) -> list[ChannelRead]:
 
 async def create_missing_channels(session: Session, church_id: UUID) -> None:
     """Create the church-wide and campus channels. Unique indexes settle concurrent calls."""
-    has_church_channel = exists().where(
-        col(Channel.church_id) == church_id, col(Channel.kind) == ChannelKind.CHURCH
-    )
-    has_campus_channel = exists().where(col(Channel.campus_id) == Campus.id)
-    # One row for each missing channel: its campus id, or NULL for the church-wide one.
-    missing = union_all(
-        select(Campus.id).where(
-            Campus.church_id == church_id, ~col(Campus.is_archived), ~has_campus_channel
-        ),
-        select(null()).where(~has_church_channel),
-    ).subquery()
-    # The fixed order keeps concurrent inserts from deadlocking.
-    for campus_id in (await session.exec(select(missing.c.id).order_by(missing.c.id))).all():
+    campus_ids = await session.exec(_MISSING_CHANNELS_STATEMENT, params={"church_id": church_id})
+    for campus_id in campus_ids.all():
         kind = ChannelKind.CAMPUS if campus_id else ChannelKind.CHURCH
         await _insert_if_absent(
             session, Channel(church_id=church_id, kind=kind, campus_id=campus_id)

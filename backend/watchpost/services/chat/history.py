@@ -1,15 +1,15 @@
 """Reading messages: pages of history, and catch-up after a reconnect."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlmodel import col, select
+from sqlmodel import col
 
 from watchpost.database import Session
 from watchpost.errors import NotFoundError
 from watchpost.models.chat import Message
 from watchpost.models.media import Media
+from watchpost.models.members import Membership
 from watchpost.schemas.chat import (
     ChannelJoin,
     Counter,
@@ -22,11 +22,29 @@ from watchpost.schemas.members import PersonRead
 from watchpost.services.actor import Actor
 from watchpost.services.chat.access import get_channel
 from watchpost.services.pagination import Ordering, PageRequest, fetch_page
-from watchpost.services.people import load_people
+from watchpost.services.people import PersonColumns
 from watchpost.services.records import get_record
+from watchpost.services.statements import NamedRow, select_rows
 
 CHANGES_PAGE_SIZE = 100
 NEWEST_FIRST = Ordering([col(Message.sequence)], TypeAdapter(tuple[Counter]), is_descending=True)
+
+# The attributes of a row that `build_message` reads.
+MESSAGE_COLUMNS = (
+    col(Message.id),
+    col(Message.channel_id),
+    col(Message.sequence),
+    col(Message.revision),
+    col(Message.status),
+    col(Message.body),
+    col(Message.photo_id),
+    col(Message.photo_width),
+    col(Message.photo_height),
+    col(Message.created_at),
+)
+_MESSAGE_STATEMENT = select_rows(*MESSAGE_COLUMNS, PersonColumns("sender", Membership)).join_from(
+    Message, Membership, col(Membership.id) == Message.created_by_id
+)
 
 
 async def list_messages(
@@ -34,12 +52,12 @@ async def list_messages(
 ) -> MessageHistoryRead:
     # The revision is read first, so catch-up from it covers any change made during this request.
     channel = await get_channel(session, actor, channel_id)
-    statement = select(Message).where(Message.channel_id == channel.id)
+    statement = _MESSAGE_STATEMENT.where(Message.channel_id == channel.id)
     if before_sequence is not None:
         statement = statement.where(Message.sequence < before_sequence)
     messages, next_cursor = await fetch_page(session, statement, NEWEST_FIRST, page)
     return MessageHistoryRead(
-        items=await _build_messages(session, actor, messages),
+        items=[build_message(actor, row, row.sender) for row in messages],
         next_cursor=next_cursor,
         revision=channel.last_revision,
     )
@@ -51,16 +69,14 @@ async def list_message_changes(
     channel = await get_channel(session, actor, request.channel_id)
     if request.after_revision is None or request.after_revision >= channel.last_revision:
         return MessageChangesRead(items=[], revision=channel.last_revision, has_more=False)
-    rows = await session.exec(
-        select(Message)
-        .where(Message.channel_id == channel.id, Message.revision > request.after_revision)
-        .order_by(col(Message.revision))
-        .limit(CHANGES_PAGE_SIZE)
+    statement = _MESSAGE_STATEMENT.where(
+        Message.channel_id == channel.id, Message.revision > request.after_revision
     )
+    rows = await session.exec(statement.order_by(col(Message.revision)).limit(CHANGES_PAGE_SIZE))
     messages = rows.all()
     revision = messages[-1].revision
     return MessageChangesRead(
-        items=await _build_messages(session, actor, messages),
+        items=[build_message(actor, row, row.sender) for row in messages],
         revision=revision,
         has_more=revision < channel.last_revision,
     )
@@ -74,7 +90,7 @@ async def get_message_photo(session: Session, actor: Actor, message_id: UUID) ->
     return await get_record(session, actor, Media, message.photo_id)
 
 
-def build_message(actor: Actor, message: Message, sender: PersonRead) -> MessageRead:
+def build_message(actor: Actor, message: Message | NamedRow, sender: PersonRead) -> MessageRead:
     photo = None
     if message.photo_id:
         photo = MessagePhotoRead(
@@ -93,10 +109,3 @@ def build_message(actor: Actor, message: Message, sender: PersonRead) -> Message
         photo=photo,
         sent_at=actor.church.to_local(message.created_at),
     )
-
-
-async def _build_messages(
-    session: Session, actor: Actor, messages: Sequence[Message]
-) -> list[MessageRead]:
-    senders = await load_people(session, (message.created_by_id for message in messages))
-    return [build_message(actor, message, senders[message.created_by_id]) for message in messages]

@@ -66,7 +66,7 @@ async def delete_message(session: Session, actor: Actor, message_id: UUID) -> Me
     message = await get_record(session, actor, Message, message_id, lock=True)
     channel = await get_channel(session, actor, message.channel_id, lock=True)
     is_own_message = message.created_by_id == actor.id
-    if not (is_own_message or can_remove_messages(actor, channel)):
+    if not (is_own_message or can_remove_messages(actor, channel.kind)):
         raise ForbiddenError("Only its sender, or a leader in a group channel, deletes a message.")
     sender = build_person(await get_record(session, actor, Membership, message.created_by_id))
     if message.status != MessageStatus.VISIBLE:
@@ -95,5 +95,8 @@ async def _require_writable_channel(session: Session, actor: Actor, channel: Cha
     )
     campus = await session.get(Campus, channel.campus_id) if channel.campus_id else None
     other_member = await session.get(Membership, other_member_id) if other_member_id else None
-    if not can_send(campus, other_member):
+    if not can_send(
+        is_campus_archived=campus.is_archived if campus else None,
+        other_member_status=other_member.status if other_member else None,
+    ):
         raise ChannelReadOnlyError

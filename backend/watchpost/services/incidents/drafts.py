@@ -8,6 +8,7 @@ edit goes to a copy, whose id is derived from the request so that a retry finds 
 from dataclasses import dataclass
 from uuid import UUID, uuid5
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from watchpost.clock import get_now
@@ -39,6 +40,19 @@ from watchpost.services.incidents.photos import (
 )
 from watchpost.services.incidents.titles import update_search_vector
 from watchpost.services.records import acquire_lock, find_retried_create
+from watchpost.services.statements import (
+    CHURCH_ID,
+)
+
+_KNOWN_IDS_STATEMENT = select(
+    select(Campus.id)
+    .where(Campus.id == bindparam("campus_id"), Campus.church_id == CHURCH_ID)
+    .scalar_subquery(),
+    select(Shift.id)
+    .where(Shift.id == bindparam("shift_id"), Shift.church_id == CHURCH_ID)
+    .with_for_update(read=True, key_share=True)
+    .scalar_subquery(),
+)
 
 
 class AlreadySubmittedError(ApiError):
@@ -50,7 +64,7 @@ class AlreadySubmittedError(ApiError):
 class DraftChangedError(ApiError):
     status_code = 409
     code = "draft_changed"
-    default_message = "Another device saved the draft after base_revision."
+    default_message = "Another device saved the draft after baseRevision."
 
 
 @dataclass(frozen=True)
@@ -141,13 +155,8 @@ async def resolve_content(
     A refusal would lose a draft that was written before its shift was deleted.
     """
     church = actor.church
-    campus = select(Campus.id).where(Campus.id == content.campus_id, Campus.church_id == church.id)
-    shift = (
-        select(Shift.id)
-        .where(Shift.id == content.shift_id, Shift.church_id == church.id)
-        .with_for_update(read=True, key_share=True)
-    )
-    rows = await session.exec(select(campus.scalar_subquery(), shift.scalar_subquery()))
+    ids = {"church_id": church.id, "campus_id": content.campus_id, "shift_id": content.shift_id}
+    rows = await session.exec(_KNOWN_IDS_STATEMENT, params=ids)
     campus_id, shift_id = rows.one()
     occurred_at = church.to_instant(content.occurred_at) if content.occurred_at else None
     return content.model_copy(

@@ -5,30 +5,33 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, any_, func
 from sqlmodel import col, select
 
 from watchpost.database import Session
-from watchpost.models.churches import Church
+from watchpost.models.churches import Campus, Church
 from watchpost.models.incidents import Incident, IncidentState
+from watchpost.models.members import Membership
 from watchpost.schemas.incidents import (
     IncidentCountsRead,
     IncidentFilters,
     IncidentPage,
-    IncidentSnapshot,
     IncidentSummaryRead,
     IncidentTab,
 )
 from watchpost.schemas.members import PersonRead
 from watchpost.services.actor import Actor
-from watchpost.services.campuses import load_campuses
 from watchpost.services.date_ranges import match_date_range
 from watchpost.services.incidents.access import match_own_drafts, match_readable_reports
-from watchpost.services.incidents.reports import build_recorded_person
 from watchpost.services.incidents.titles import build_display_title
 from watchpost.services.pagination import Ordering, PageRequest, fetch_page
-from watchpost.services.people import build_person, load_people
+from watchpost.services.people import build_photo_url
 from watchpost.services.search import match_keywords
+from watchpost.services.statements import (
+    IDS,
+    NamedRow,
+    select_rows,
+)
 
 EXCERPT_LENGTH = 140
 
@@ -41,20 +44,56 @@ _DRAFT_ORDERING = Ordering(
 )
 
 
+def _select_snapshot_field(field_name: str) -> ColumnElement[str]:
+    return func.jsonb_extract_path_text(Incident.snapshot, field_name)
+
+
+# A report shows the names that its snapshot recorded, and a draft the current ones.
+_SUMMARY_STATEMENT = (
+    select_rows(
+        col(Incident.id),
+        col(Incident.state),
+        col(Incident.title),
+        col(Incident.location),
+        col(Incident.category),
+        col(Incident.severity),
+        col(Incident.occurred_at),
+        col(Incident.updated_at),
+        col(Incident.revision),
+        col(Incident.created_by_id),
+        func.left(Incident.narrative, EXCERPT_LENGTH).label("excerpt"),
+        func.cardinality(Incident.photo_ids).label("photo_count"),
+        _select_snapshot_field("number").label("number"),
+        func.coalesce(_select_snapshot_field("campus_name"), Campus.name).label("campus_name"),
+        func.coalesce(_select_snapshot_field("submitter_name"), Membership.name).label(
+            "author_name"
+        ),
+        col(Membership.photo_id).label("author_photo_id"),
+    )
+    .select_from(Incident)
+    .join(Membership, col(Membership.id) == Incident.created_by_id)
+    .outerjoin(Campus, col(Campus.id) == Incident.campus_id)
+    .where(Incident.id == any_(IDS))
+)
+
+
 async def list_incidents(
     session: Session, actor: Actor, filters: IncidentFilters, page: PageRequest
 ) -> IncidentPage:
-    statement = select(Incident).where(*_build_filter_conditions(actor, filters))
     if filters.tab == IncidentTab.DRAFTS:
-        statement = statement.where(match_own_drafts(actor))
-        drafts, next_cursor = await fetch_page(session, statement, _DRAFT_ORDERING, page)
-        items = await _build_draft_summaries(session, actor, drafts)
+        is_in_tab, ordering = match_own_drafts(actor), _DRAFT_ORDERING
     else:
-        statement = statement.where(match_readable_reports(actor))
-        reports, next_cursor = await fetch_page(session, statement, _REPORT_ORDERING, page)
-        items = await build_report_summaries(session, actor.church, reports)
-    counts = await count_incidents(session, actor)
-    return IncidentPage(items=items, next_cursor=next_cursor, counts=counts)
+        is_in_tab, ordering = match_readable_reports(actor), _REPORT_ORDERING
+    # A common keyword matches thousands of rows, so only their keys are sorted.
+    statement = select_rows(*ordering.columns).where(
+        is_in_tab, *_build_filter_conditions(actor, filters)
+    )
+    keys, next_cursor = await fetch_page(session, statement, ordering, page)
+    return IncidentPage(
+        items=await load_summaries(session, actor.church, [key.id for key in keys]),
+        next_cursor=next_cursor,
+        counts=await count_incidents(session, actor),
+    )
 
 
 async def count_incidents(session: Session, actor: Actor) -> IncidentCountsRead:
@@ -67,48 +106,34 @@ async def count_incidents(session: Session, actor: Actor) -> IncidentCountsRead:
     return IncidentCountsRead(draft_count=draft_count, open_count=open_count)
 
 
-async def build_report_summaries(
-    session: Session, church: Church, reports: Sequence[Incident]
+async def load_summaries(
+    session: Session, church: Church, incident_ids: Sequence[UUID]
 ) -> list[IncidentSummaryRead]:
-    people = await load_people(session, [report.created_by_id for report in reports])
-    summaries = []
-    for report in reports:
-        snapshot = IncidentSnapshot.model_validate(report.snapshot)
-        author = build_recorded_person(people, report.created_by_id, snapshot.submitter_name)
-        summaries.append(_build_summary(church, report, author, snapshot.campus_name))
-    return summaries
+    """Load summaries in the order of `incident_ids`, which the caller has checked for access."""
+    rows = await session.exec(_SUMMARY_STATEMENT, params={"ids": incident_ids})
+    summaries = {row.id: _build_summary(church, row) for row in rows}
+    return [summaries[incident_id] for incident_id in incident_ids if incident_id in summaries]
 
 
-async def _build_draft_summaries(
-    session: Session, actor: Actor, drafts: Sequence[Incident]
-) -> list[IncidentSummaryRead]:
-    campus_names: dict[UUID | None, str] = {
-        campus.id: campus.name for campus in await load_campuses(session, actor.church.id)
-    }
-    author = build_person(actor.membership)
-    return [
-        _build_summary(actor.church, draft, author, campus_names.get(draft.campus_id))
-        for draft in drafts
-    ]
-
-
-def _build_summary(
-    church: Church, incident: Incident, author: PersonRead, campus_name: str | None
-) -> IncidentSummaryRead:
+def _build_summary(church: Church, row: NamedRow) -> IncidentSummaryRead:
     return IncidentSummaryRead(
-        id=incident.id,
-        state=incident.state,
-        number=incident.number,
-        display_title=build_display_title(incident),
-        excerpt=incident.narrative[:EXCERPT_LENGTH],
-        occurred_at=church.to_optional_local(incident.occurred_at),
-        campus_name=campus_name,
-        category=incident.category,
-        severity=incident.severity,
-        photo_count=len(incident.photo_ids),
-        author=author,
-        updated_at=church.to_local(incident.updated_at),
-        revision=incident.revision,
+        id=row.id,
+        state=row.state,
+        number=row.number,
+        display_title=build_display_title(row),
+        excerpt=row.excerpt,
+        occurred_at=church.to_optional_local(row.occurred_at),
+        campus_name=row.campus_name,
+        category=row.category,
+        severity=row.severity,
+        photo_count=row.photo_count,
+        author=PersonRead(
+            id=row.created_by_id,
+            name=row.author_name,
+            photo_url=build_photo_url(row.author_photo_id),
+        ),
+        updated_at=church.to_local(row.updated_at),
+        revision=row.revision,
     )
 
 

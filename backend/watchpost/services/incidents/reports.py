@@ -3,6 +3,7 @@
 from collections.abc import Mapping
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from watchpost.clock import get_now
@@ -33,6 +34,12 @@ from watchpost.services.incidents.photos import build_photo_reads
 from watchpost.services.people import load_people
 from watchpost.services.records import find_retried_create
 
+_FOLLOW_UPS_STATEMENT = (
+    select(IncidentFollowUp)
+    .where(IncidentFollowUp.incident_id == bindparam("incident_id"))
+    .order_by(col(IncidentFollowUp.created_at), col(IncidentFollowUp.id))
+)
+
 
 async def read_report(session: Session, actor: Actor, incident_id: UUID) -> IncidentRead:
     return await build_report(session, actor, await get_report(session, actor, incident_id))
@@ -41,11 +48,7 @@ async def read_report(session: Session, actor: Actor, incident_id: UUID) -> Inci
 async def build_report(session: Session, actor: Actor, report: Incident) -> IncidentRead:
     church = actor.church
     snapshot = IncidentSnapshot.model_validate(report.snapshot)
-    rows = await session.exec(
-        select(IncidentFollowUp)
-        .where(IncidentFollowUp.incident_id == report.id)
-        .order_by(col(IncidentFollowUp.created_at), col(IncidentFollowUp.id))
-    )
+    rows = await session.exec(_FOLLOW_UPS_STATEMENT, params={"incident_id": report.id})
     follow_ups = rows.all()
     author_ids = [follow_up.created_by_id for follow_up in follow_ups]
     people = await load_people(session, [snapshot.submitter_id, report.closed_by_id, *author_ids])
@@ -53,12 +56,12 @@ async def build_report(session: Session, actor: Actor, report: Incident) -> Inci
         id=report.id,
         state=report.state,
         snapshot=snapshot,
-        submitter=build_recorded_person(people, snapshot.submitter_id, snapshot.submitter_name),
+        submitter=_build_recorded_person(people, snapshot.submitter_id, snapshot.submitter_name),
         photos=build_photo_reads(report, report.photo_ids),
         follow_ups=[
             FollowUpRead(
                 id=follow_up.id,
-                author=build_recorded_person(
+                author=_build_recorded_person(
                     people, follow_up.created_by_id, follow_up.author_name
                 ),
                 body=follow_up.body,
@@ -74,7 +77,7 @@ async def build_report(session: Session, actor: Actor, report: Incident) -> Inci
     )
 
 
-def build_recorded_person(
+def _build_recorded_person(
     people: Mapping[UUID, PersonRead], membership_id: UUID, recorded_name: str
 ) -> PersonRead:
     """Combine the name as it was recorded with the current photo."""

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import bindparam, func
 from sqlmodel import select
 
 from watchpost.clock import get_now
@@ -33,7 +33,14 @@ from watchpost.services.incidents.titles import (
 )
 from watchpost.services.people import list_active_member_ids
 from watchpost.services.records import acquire_lock, get_record
+from watchpost.services.statements import (
+    CHURCH_ID,
+)
 from watchpost.services.wall_time import format_day_and_time
+
+_LAST_SEQUENCE_STATEMENT = select(func.max(Incident.number_sequence)).where(
+    Incident.church_id == CHURCH_ID, Incident.number_year == bindparam("year")
+)
 
 
 class IncidentIncompleteError(ApiError):
@@ -64,8 +71,10 @@ async def submit_incident(
     if incident.state == IncidentState.DRAFT:
         # A new revision, so that no other phone counts as having seen the submitted one.
         revision = max(request.revision, incident.revision + 1)
-        await drafts.write_content(session, actor, editor, incident, content, revision)
-        snapshot = await freeze_draft(session, actor, incident, get_now())
+        # Writes the row and its search index once, not before each query.
+        with session.no_autoflush:
+            await drafts.write_content(session, actor, editor, incident, content, revision)
+            snapshot = await freeze_draft(session, actor, incident, get_now())
         await _alert_leaders(session, actor, incident, snapshot)
         await emit_report_changed(session, actor.church, incident)
     return await build_report(session, actor, incident)
@@ -116,9 +125,7 @@ async def freeze_draft(
 async def _lock_next_sequence(session: Session, church_id: UUID, year: int) -> int:
     await acquire_lock(session, f"incident_numbers:{church_id}")
     last_sequences = await session.exec(
-        select(func.max(Incident.number_sequence)).where(
-            Incident.church_id == church_id, Incident.number_year == year
-        )
+        _LAST_SEQUENCE_STATEMENT, params={"church_id": church_id, "year": year}
     )
     return (last_sequences.one() or 0) + 1
 

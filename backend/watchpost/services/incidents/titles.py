@@ -2,6 +2,9 @@
 
 from watchpost.models.incidents import Incident, IncidentCategory
 from watchpost.services.search import build_search_vector
+from watchpost.services.statements import (
+    NamedRow,
+)
 
 CATEGORY_NAMES = {
     IncidentCategory.MEDICAL: "Medical",
@@ -12,7 +15,7 @@ CATEGORY_NAMES = {
 }
 
 
-def build_display_title(incident: Incident) -> str:
+def build_display_title(incident: Incident | NamedRow) -> str:
     """Return the title, otherwise category and location. Empty for a draft with none of them."""
     category_name = CATEGORY_NAMES[incident.category] if incident.category else ""
     return incident.title or " · ".join(filter(None, [category_name, incident.location]))

@@ -3,12 +3,9 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
-from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import Row, SQLColumnExpression
-from sqlalchemy.orm import Bundle
 from sqlmodel import col, func, select
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -25,6 +22,12 @@ from watchpost.services.pagination import Ordering, PageRequest, fetch_page
 from watchpost.services.people import load_people
 from watchpost.services.schedule.recurrence import MAX_EVENT_DURATION, ONE_DAY
 from watchpost.services.schedule.slots import IS_UNDECLINED, select_open_count
+from watchpost.services.statements import (
+    ACTOR_ID,
+    NamedRow,
+    bind_actor,
+    select_rows,
+)
 
 MAX_RANGE_DAYS = 100
 MAX_LISTED_PEOPLE = 5
@@ -47,8 +50,14 @@ _LISTED_IDS = (
     )
     .limit(MAX_LISTED_PEOPLE)
 )
+_OWN_STATES = (
+    select(col(ShiftAssignment.state))
+    .join(Shift)
+    .where(_IS_SHIFT_OF_EVENT, ShiftAssignment.membership_id == ACTOR_ID, IS_UNDECLINED)
+)
+_UNANSWERED_FIRST = col(ShiftAssignment.state) != AssignmentState.ASSIGNED
 # Subqueries, unlike grouped joins, run only for the events of the returned page.
-_SUMMARY_COLUMNS: tuple[SQLColumnExpression[Any], ...] = (
+_SUMMARY_STATEMENT = select_rows(
     col(Event.id),
     col(Event.title),
     col(Event.type),
@@ -59,10 +68,8 @@ _SUMMARY_COLUMNS: tuple[SQLColumnExpression[Any], ...] = (
     _SLOT_COUNT.label("slot_count"),
     _OPEN_COUNT.label("open_count"),
     func.array(_LISTED_IDS.scalar_subquery()).label("listed_ids"),
-)
-
-# Has `_SUMMARY_COLUMNS` and `my_state` as attributes.
-SummaryRow = Row[*tuple[Any, ...]]
+    _OWN_STATES.order_by(_UNANSWERED_FIRST).limit(1).label("my_state"),
+).join_from(Event, Campus)
 
 
 @dataclass(frozen=True)
@@ -95,17 +102,8 @@ async def list_upcoming_events(
 
 def _select_events(
     actor: Actor, event_filter: EventFilter, ends_after: datetime
-) -> SelectOfScalar[SummaryRow]:
-    own_states = (
-        select(col(ShiftAssignment.state))
-        .join(Shift)
-        .where(_IS_SHIFT_OF_EVENT, ShiftAssignment.membership_id == actor.id, IS_UNDECLINED)
-    )
-    unanswered_first = col(ShiftAssignment.state) != AssignmentState.ASSIGNED
-    my_state = own_states.order_by(unanswered_first).limit(1).label("my_state")
-    summary: Bundle[SummaryRow] = Bundle("summary", *_SUMMARY_COLUMNS, my_state)
-    statement: SelectOfScalar[SummaryRow] = SelectOfScalar(summary)
-    statement = statement.join_from(Event, Campus).where(
+) -> SelectOfScalar[NamedRow]:
+    statement = _SUMMARY_STATEMENT.params(bind_actor(actor)).where(
         Event.church_id == actor.church.id,
         Event.ends_at > ends_after,
         # Bounds the index scan. The extra day covers a clock change within an event.
@@ -116,12 +114,12 @@ def _select_events(
     if event_filter.type:
         statement = statement.where(Event.type == event_filter.type)
     if event_filter.is_mine:
-        statement = statement.where(own_states.exists())
+        statement = statement.where(_OWN_STATES.exists())
     return statement
 
 
 async def _summarize_events(
-    session: Session, actor: Actor, rows: Sequence[SummaryRow]
+    session: Session, actor: Actor, rows: Sequence[NamedRow]
 ) -> list[EventSummaryRead]:
     people = await load_people(session, (key for row in rows for key in row.listed_ids))
     return [

@@ -2,10 +2,9 @@ from dataclasses import dataclass
 from typing import Any
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col
+from sqlmodel import and_, col
 from sqlmodel.sql.expression import Select
 
-from watchpost.clock import get_now
 from watchpost.database import Session
 from watchpost.models.churches import Campus, Church
 from watchpost.models.members import Membership
@@ -13,6 +12,10 @@ from watchpost.models.schedule import Event, Shift, ShiftAssignment
 from watchpost.models.substitutions import SubstitutionRequest, SubstitutionStatus
 from watchpost.schemas.substitutions import SubstitutionRequestRead
 from watchpost.services.people import build_person
+from watchpost.services.statements import (
+    CHURCH_ID,
+    NOW,
+)
 
 
 @dataclass(frozen=True)
@@ -27,21 +30,25 @@ class RequestContext:
     requester: Membership
 
 
+_REQUEST_STATEMENT = (
+    Select[*tuple[Any, ...]](SubstitutionRequest, ShiftAssignment, Shift, Event, Campus, Membership)
+    .join(ShiftAssignment, col(ShiftAssignment.id) == SubstitutionRequest.assignment_id)
+    .join(Shift, col(Shift.id) == ShiftAssignment.shift_id)
+    .join(Event, col(Event.id) == Shift.event_id)
+    .join(Campus, col(Campus.id) == Event.campus_id)
+    .join(Membership, col(Membership.id) == ShiftAssignment.membership_id)
+    .where(col(SubstitutionRequest.church_id) == CHURCH_ID)
+    .order_by(col(Event.starts_at), col(SubstitutionRequest.created_at))
+    .execution_options(populate_existing=True)
+)
+_IS_OPEN = and_(SubstitutionRequest.status == SubstitutionStatus.OPEN, col(Event.ends_at) > NOW)
+
+
 async def load_requests(
     session: Session, church: Church, *conditions: ColumnElement[bool]
 ) -> list[RequestContext]:
     rows = await session.exec(
-        Select[*tuple[Any, ...]](
-            SubstitutionRequest, ShiftAssignment, Shift, Event, Campus, Membership
-        )
-        .join(ShiftAssignment, col(ShiftAssignment.id) == SubstitutionRequest.assignment_id)
-        .join(Shift, col(Shift.id) == ShiftAssignment.shift_id)
-        .join(Event, col(Event.id) == Shift.event_id)
-        .join(Campus, col(Campus.id) == Event.campus_id)
-        .join(Membership, col(Membership.id) == ShiftAssignment.membership_id)
-        .where(col(SubstitutionRequest.church_id) == church.id, *conditions)
-        .order_by(col(Event.starts_at), col(SubstitutionRequest.created_at))
-        .execution_options(populate_existing=True)
+        _REQUEST_STATEMENT.where(*conditions), params={"church_id": church.id}
     )
     return [RequestContext(*row) for row in rows]
 
@@ -49,10 +56,7 @@ async def load_requests(
 async def load_open_requests(
     session: Session, church: Church, *conditions: ColumnElement[bool]
 ) -> list[RequestContext]:
-    is_open = col(SubstitutionRequest.status) == SubstitutionStatus.OPEN
-    return await load_requests(
-        session, church, is_open, col(Event.ends_at) > get_now(), *conditions
-    )
+    return await load_requests(session, church, _IS_OPEN, *conditions)
 
 
 def build_request(church: Church, context: RequestContext) -> SubstitutionRequestRead:

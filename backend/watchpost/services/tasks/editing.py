@@ -20,12 +20,12 @@ from watchpost.services.people import get_teammates
 from watchpost.services.records import find_retried_create, get_record
 from watchpost.services.tasks.alerts import alert_new_assignee
 from watchpost.services.tasks.positions import allocate_top_position, lock_board
-from watchpost.services.tasks.queries import build_task_read, can_delete_task
+from watchpost.services.tasks.queries import can_delete_task, read_task
 
 
 async def create_task(session: Session, actor: Actor, request: TaskCreate) -> TaskRead:
     if retried_task := await find_retried_create(session, actor, Task, request.id):
-        return await build_task_read(session, actor, retried_task)
+        return await read_task(session, actor, retried_task.id)
     await lock_board(session, actor.church.id)
     task = Task(
         id=request.id,
@@ -62,7 +62,7 @@ async def update_checklist_item(
 
 async def delete_task(session: Session, actor: Actor, task_id: UUID) -> None:
     task = await get_record(session, actor, Task, task_id, lock=True)
-    if not can_delete_task(actor, task):
+    if not can_delete_task(actor, task.created_by_id):
         raise ForbiddenError("Only the task's creator or a leader can delete it.")
     await session.delete(task)
     await emit_data_changed(session, actor.church.id, Topic.TASKS)
@@ -110,4 +110,4 @@ def _merge_checklist(
 
 async def _publish_change(session: Session, actor: Actor, task: Task) -> TaskRead:
     await emit_data_changed(session, actor.church.id, Topic.TASKS)
-    return await build_task_read(session, actor, task)
+    return await read_task(session, actor, task.id)

@@ -17,7 +17,7 @@ from watchpost.services.tasks.positions import (
     allocate_top_position,
     lock_board,
 )
-from watchpost.services.tasks.queries import build_task_reads
+from watchpost.services.tasks.queries import read_task
 from watchpost.services.tasks.recurrence import build_successor
 
 
@@ -43,8 +43,10 @@ async def move_task(session: Session, actor: Actor, task_id: UUID, move: TaskMov
         await clear_deactivated_assignee(session, task)
 
     await emit_data_changed(session, actor.church.id, Topic.TASKS)
-    reads = await build_task_reads(session, actor, [task, successor] if successor else [task])
-    return TaskMoveRead(task=reads[0], successor=reads[1] if successor else None)
+    return TaskMoveRead(
+        task=await read_task(session, actor, task.id),
+        successor=await read_task(session, actor, successor.id) if successor else None,
+    )
 
 
 async def _allocate_position(session: Session, actor: Actor, move: TaskMove) -> int:

@@ -21,7 +21,7 @@ from watchpost.schemas.watchlist import (
 from watchpost.services.actor import Actor
 from watchpost.services.audit import record_audit_entry
 from watchpost.services.incidents.access import match_readable_reports
-from watchpost.services.incidents.lists import build_report_summaries
+from watchpost.services.incidents.lists import load_summaries
 from watchpost.services.pagination import Ordering, PageRequest, fetch_page
 from watchpost.services.people import load_people
 from watchpost.services.records import get_record
@@ -101,8 +101,8 @@ async def build_audited_subject(
     people = await load_people(
         session, [subject.created_by_id, *(note.created_by_id for note in notes)]
     )
-    reports = await session.exec(
-        select(Incident)
+    report_ids = await session.exec(
+        select(Incident.id)
         .join(IncidentSubjectLink)
         .where(IncidentSubjectLink.subject_id == subject.id, match_readable_reports(actor))
         .order_by(col(Incident.occurred_at).desc())
@@ -128,7 +128,7 @@ async def build_audited_subject(
             )
             for note in notes
         ],
-        incidents=await build_report_summaries(session, church, reports.all()),
+        incidents=await load_summaries(session, church, report_ids.all()),
         created_by=people[subject.created_by_id],
         created_at=church.to_local(subject.created_at),
         updated_at=church.to_local(subject.updated_at),
