@@ -68,9 +68,11 @@ def _build_invite_mail(membership: Membership, church: Church) -> Mail:
         body=(
             f"Hello {membership.name},\n\n"
             f"{church.name} has invited you to its safety team.\n\n"
-            "1. Open the Watchpost app on your phone.\n"
-            f"2. Sign in with this address: {membership.email}\n"
-            f"3. Choose Join your church and enter this invite code: {membership.invite_code}\n\n"
-            f"The code works once, until {expiry:%A, %B} {expiry.day}.\n"
+            "1. Install the Watchpost app on your phone. "
+            "Your team’s admin can tell you where to get it.\n"
+            f"2. Open it and enter this address: {membership.email}\n"
+            "   We’ll e-mail you a separate 6-digit code to sign in.\n"
+            f"3. When the app asks for it, enter this invite code: {membership.invite_code}\n\n"
+            f"The invite code works once, until {expiry:%A, %B} {expiry.day}.\n"
         ),
     )
