@@ -34,6 +34,7 @@ from watchpost.services.schedule.notifications import (
     build_schedule_alert,
     describe_shift,
     emit_schedule_changed,
+    mark_request_to_serve_read,
 )
 from watchpost.services.schedule.slots import (
     ShiftFullError,
@@ -112,6 +113,7 @@ async def accept_shift(session: Session, actor: Actor, shift_id: UUID) -> None:
     _require_capacity(shift, event, assignments.values())
     if previous and previous.state == AssignmentState.ASSIGNED:
         previous.state = AssignmentState.ACCEPTED
+        await mark_request_to_serve_read(session, actor, event)
     else:
         warnings = await _load_warnings(session, actor.church, event, shift, actor.id)
         if error := find_sign_up_error(warnings):
@@ -132,6 +134,7 @@ async def decline_shift(session: Session, actor: Actor, shift_id: UUID) -> None:
         return
     require_not_ended(event)
     assignment.state = AssignmentState.DECLINED
+    await mark_request_to_serve_read(session, actor, event)
 
     recipient_ids = await find_responsible_leader_ids(session, event, assignment)
     recipient_ids.update(

@@ -7,13 +7,17 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
+from sqlmodel import col
+
 from watchpost.database import Session
-from watchpost.models.alerts import AlertSubject
+from watchpost.models.alerts import AlertRecord, AlertSubject
 from watchpost.models.churches import AlertKind, Church
 from watchpost.models.schedule import AssignmentState, Event, Shift, ShiftAssignment
 from watchpost.realtime.emit import emit_data_changed
 from watchpost.schemas.alerts import AlertContent
 from watchpost.schemas.base import Topic
+from watchpost.services.actor import Actor
+from watchpost.services.alert_inbox import mark_alerts_read
 from watchpost.services.alerts import create_personal_alerts
 from watchpost.services.schedule.slots import has_ended
 from watchpost.services.wall_time import format_day_and_time
@@ -94,6 +98,16 @@ def build_schedule_alert(title: str, body: str, event_id: UUID | None) -> AlertC
         body=body,
         subject=AlertSubject.EVENT if event_id else AlertSubject.SCHEDULE,
         subject_id=event_id,
+    )
+
+
+async def mark_request_to_serve_read(session: Session, actor: Actor, event: Event) -> None:
+    """An answer settles the request, but not an alert that the shift has changed."""
+    await mark_alerts_read(
+        session,
+        actor,
+        col(AlertRecord.subject_id) == event.id,
+        col(AlertRecord.title) == ALERT_TITLES[ChangeKind.ADDED],
     )
 
 

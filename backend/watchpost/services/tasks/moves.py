@@ -2,14 +2,18 @@
 
 from uuid import UUID
 
+from sqlmodel import col
+
 from watchpost.clock import get_now
 from watchpost.database import Session
 from watchpost.errors import ApiError
+from watchpost.models.alerts import AlertRecord
 from watchpost.models.tasks import Task, TaskRepeatRule, TaskStatus
 from watchpost.realtime.emit import emit_data_changed
 from watchpost.schemas.base import Topic
 from watchpost.schemas.tasks import TaskMove, TaskMoveRead
 from watchpost.services.actor import Actor
+from watchpost.services.alert_inbox import mark_alerts_read
 from watchpost.services.records import get_record
 from watchpost.services.tasks.assignees import clear_deactivated_assignee
 from watchpost.services.tasks.positions import (
@@ -38,6 +42,7 @@ async def move_task(session: Session, actor: Actor, task_id: UUID, move: TaskMov
     if is_done and not was_done:
         task.completed_at, task.completed_by_id = get_now(), actor.id
         successor = await _create_successor(session, actor, task)
+        await mark_alerts_read(session, actor, col(AlertRecord.subject_id) == task.id)
     elif was_done and not is_done:
         task.completed_at = task.completed_by_id = None
         await clear_deactivated_assignee(session, task)
