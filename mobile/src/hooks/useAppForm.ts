@@ -1,8 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod'
+import { toNestErrors } from '@hookform/resolvers'
 import { randomUUID } from 'expo-crypto'
 import { t } from 'i18next'
 import { useState } from 'react'
-import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form'
+import {
+  type DefaultValues,
+  type FieldError,
+  type FieldValues,
+  type Resolver,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form'
 import type * as z from 'zod'
 
 function describeIssue(issue: z.core.$ZodRawIssue): string {
@@ -31,16 +38,29 @@ function trimStrings<Values extends FieldValues>(values: Values): Values {
   return Object.fromEntries(entries)
 }
 
+// Metro resolves `@hookform/resolvers/zod` to CommonJS, which bundles react-hook-form a second time.
+function createResolver<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+): Resolver<Input, unknown, Output> {
+  return async (values, _context, options) => {
+    const result = await schema.safeParseAsync(trimStrings(values), { error: describeIssue })
+    if (result.success) {
+      return { values: result.data, errors: {} }
+    }
+    const errorsByPath: Record<string, FieldError> = {}
+    for (const { path, code, message } of result.error.issues) {
+      errorsByPath[path.join('.')] ??= { type: code, message }
+    }
+    return { values: {}, errors: toNestErrors(errorsByPath, options) }
+  }
+}
+
 /** A form that trims text as the server does. Build `schema` from `api/generated/zod.gen`. */
 export function useAppForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
 ): UseFormReturn<Input, unknown, Output> {
-  const validate = zodResolver(schema, { error: describeIssue })
-  return useForm<Input, unknown, Output>({
-    defaultValues,
-    resolver: (values, context, options) => validate(trimStrings(values), context, options),
-  })
+  return useForm({ defaultValues, resolver: createResolver(schema) })
 }
 
 /** The id of the record that a form creates. It outlives a retry, so the server creates one. */
