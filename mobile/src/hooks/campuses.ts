@@ -9,8 +9,9 @@ import type { Option } from '../components/overlays/OptionSheet'
 import { PERSISTED } from '../services/queryPersistence'
 import { useApiMutation } from './useApiMutation'
 
+/** Most screens read the campuses. They are refetched at each change and connection, not by age. */
 export function useCampuses() {
-  return useQuery({ ...listCampusesOptions(), ...PERSISTED })
+  return useQuery({ ...listCampusesOptions(), ...PERSISTED, staleTime: Infinity })
 }
 
 /** The campuses to choose from: those not archived, and any among `selectedIds`. */

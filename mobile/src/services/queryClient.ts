@@ -1,19 +1,22 @@
-import { onlineManager, type Query, QueryClient } from '@tanstack/react-query'
+import { type InfiniteData, onlineManager, type Query, QueryClient } from '@tanstack/react-query'
 
 import { getErrorCode, isTransientError } from '../api/errors'
 import type { Topic } from '../api/generated/types.gen'
 
 // Socket events keep queries current, so this only bounds what a missed event can cost.
 const STALE_TIME_MS = 60_000
+// How long the data of a closed screen stays in memory, so that the screen reopens with it.
+const QUERY_LIFETIME_MS = 24 * 60 * 60_000
 const MAX_RETRY_COUNT = 2
 // A finished mutation holds what the user typed, so it is dropped soon.
 const MUTATION_LIFETIME_MS = 1000
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
+        gcTime: QUERY_LIFETIME_MS,
         retry: (failureCount, error) =>
           failureCount < MAX_RETRY_COUNT &&
           isTransientError(error) &&
@@ -23,6 +26,21 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: MUTATION_LIFETIME_MS },
     },
   })
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    const isReopened = type === 'observerAdded' && query.getObserversCount() === 1
+    if (isReopened && onlineManager.isOnline()) {
+      discardLaterPages(query)
+    }
+  })
+  return queryClient
+}
+
+/** A refetch requests each cached page in turn, but a list that reopens shows only its top. */
+function discardLaterPages(query: Query): void {
+  const { pages = [], pageParams = [] } = (query.state.data ?? {}) as Partial<InfiniteData<unknown>>
+  if (pages.length > 1) {
+    query.setState({ data: { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } })
+  }
 }
 
 /** Refetches the open queries that match, and marks the others as stale. */

@@ -1,4 +1,4 @@
-import { onlineManager, QueryObserver } from '@tanstack/react-query'
+import { InfiniteQueryObserver, onlineManager, QueryObserver } from '@tanstack/react-query'
 import { waitFor } from '@testing-library/react-native'
 
 import { CodedError } from '../../src/api/errors'
@@ -62,4 +62,36 @@ test('a screen that opens during an outdated prefetch gets current data', async 
 
   await waitFor(() => expect(observer.getCurrentResult().data).toBe('current'))
   unsubscribe()
+})
+
+/** Caches three stale pages of a list, then opens the list. */
+async function reopenList() {
+  const { queryClient } = await launchServices()
+  const queryKey = ['list']
+  queryClient.setQueryData(queryKey, { pages: [1, 2, 3], pageParams: [1, 2, 3] }, { updatedAt: 1 })
+  const queryFn = jest.fn(async ({ pageParam }: { pageParam: number }) => pageParam)
+  const observer = new InfiniteQueryObserver(queryClient, {
+    queryKey,
+    queryFn,
+    initialPageParam: 1,
+    getNextPageParam: (page: number) => page + 1,
+  })
+  const unsubscribe = observer.subscribe(() => {})
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0))
+  unsubscribe()
+  return { queryFn, pages: observer.getCurrentResult().data?.pages }
+}
+
+test('a stale list of several pages reopens with one request', async () => {
+  const { queryFn } = await reopenList()
+
+  expect(queryFn).toHaveBeenCalledTimes(1)
+})
+
+test('a stale list reopens with all of its pages while offline', async () => {
+  onlineManager.setOnline(false)
+
+  const { pages } = await reopenList()
+
+  expect(pages).toEqual([1, 2, 3])
 })
