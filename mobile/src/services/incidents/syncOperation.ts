@@ -21,9 +21,21 @@ interface SyncPayload {
 export const SYNC_OPERATION: OutboxOperation<SyncPayload> = {
   kind: 'incidentSync',
   async send({ draftId, delayMs }, context) {
-    await new Promise((resolve) => setTimeout(resolve, delayMs))
-    await syncDraft(draftId, context)
+    await waitUnlessAborted(delayMs, context.signal)
+    if (!context.signal.aborted) {
+      await syncDraft(draftId, context)
+    }
   },
+}
+
+function waitUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, delayMs)
+    signal.addEventListener('abort', () => {
+      clearTimeout(timer)
+      resolve()
+    })
+  })
 }
 
 /** Stores `draft` as a new revision and queues its sync. Requires the draft lock. */
