@@ -13,6 +13,8 @@ async function submitEmail(email: string): Promise<void> {
 }
 
 async function enterCode(text: string): Promise<void> {
+  // The resend countdown would otherwise tick outside `act`.
+  jest.useFakeTimers()
   fakeServer.onPost(matchPath('/auth/verify')).reply(400, { code: 'code_refused' })
   renderScreen(await launchServices(), LoginCodeScreen, {
     email: 'pat@example.org',

@@ -10,7 +10,11 @@ import { useSessionStore } from '../../src/stores/sessionStore'
 
 const Stack = createNativeStackNavigator()
 
-/** Renders one screen inside the app's providers, as whoever is signed in to `services`. */
+function PreviousScreen() {
+  return null
+}
+
+/** Renders one screen, with a blank one to go back to, as whoever is signed in to `services`. */
 export function renderScreen(
   services: AppServices,
   Screen: ComponentType<any>,
@@ -19,9 +23,12 @@ export function renderScreen(
   render(
     <AppProviders services={services}>
       <MembershipContext value={useSessionStore.getState().account?.membership ?? null}>
-        <NavigationContainer>
+        <NavigationContainer
+          initialState={{ routes: [{ name: 'Previous' }, { name: 'ScreenUnderTest', params }] }}
+        >
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
+            <Stack.Screen name="Previous" component={PreviousScreen} />
+            <Stack.Screen name="ScreenUnderTest" component={Screen} />
           </Stack.Navigator>
         </NavigationContainer>
       </MembershipContext>

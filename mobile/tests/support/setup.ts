@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { onlineManager } from '@tanstack/react-query'
-import { configure } from '@testing-library/react-native'
+import { notifyManager, onlineManager } from '@tanstack/react-query'
+import { act, configure } from '@testing-library/react-native'
 
 import '../../src/i18n'
 import { useConfirmationStore } from '../../src/stores/confirmationStore'
@@ -39,6 +39,8 @@ jest.mock('expo-crypto', () => ({
 }))
 
 configure({ asyncUtilTimeout: 20_000 })
+// TanStack Query notifies components from a timer, which is outside the test's `act`.
+notifyManager.setNotifyFunction((notify) => act(notify))
 
 beforeEach(async () => {
   fakeServer.reset()
