@@ -49,7 +49,7 @@ export function useVerifyLoginCode(email: string) {
 }
 
 /** Mutation options for an operation that responds with the caller's account. */
-export function useAccountResponse() {
+function useAccountResponse() {
   const { session } = useAppServices()
   return { onSuccess: (account: AccountRead) => session.applyAccount(account) }
 }

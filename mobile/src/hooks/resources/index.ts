@@ -1,4 +1,4 @@
-export { usePdf, usePinnedProtocols, useResource, useResources } from './library'
+export { usePdf, useResource, useResources } from './library'
 export * from './mutations'
 export { useTeamTraining } from './training'
 export { useResourceUpload } from './useResourceUpload'
