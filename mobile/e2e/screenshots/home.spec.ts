@@ -107,3 +107,14 @@ test('the states of a form', async ({ signInAs }) => {
   await phone.expectText('Leave without saving?')
   await captureScreen(phone, 'state-discard')
 })
+
+test('recovery from a crash', async ({ signInAs }) => {
+  const phone = await signInAs('dana')
+  const announcementWithoutAuthor = { id: 'malformed' }
+  await phone.page.route(ANNOUNCEMENT_LIST_URL, (route) =>
+    route.fulfill({ json: { items: [announcementWithoutAuthor], nextCursor: null } }),
+  )
+  await phone.tap('See all announcements')
+  await phone.expectText('Reopen Watchpost')
+  await captureScreen(phone, 'recovery')
+})

@@ -26,7 +26,7 @@ export type TextVariant = keyof typeof VARIANT_CLASSES
 // Titles start large, so they grow less, as the system's own do, and a long word fits on a line.
 const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   screenTitle: 1.4,
-  heroTitle: 1.5,
+  heroTitle: 1.4,
   title: 1.7,
 }
 

@@ -19,7 +19,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
       className="max-w-full flex-row items-center gap-1 rounded-badge px-2.5 py-1"
       style={{ backgroundColor: colors[`${tone}-fill`] }}
     >
-      {icon && <Icon name={icon} size={13} color={tone} />}
+      {icon && <Icon name={icon} size={13} isInline color={tone} />}
       <AppText variant="badge" color={tone} className="shrink">
         {label}
       </AppText>

@@ -57,8 +57,8 @@ export function Button({
       disabled={isDisabled || isBusy}
       onPress={() => props.onPress()}
       className={clsx(
-        'max-w-full flex-row items-center justify-center gap-2 overflow-hidden px-3 py-2 active:opacity-70',
-        isCompact ? 'min-h-12 rounded-input' : 'min-h-14 rounded-button',
+        'max-w-full flex-row items-center justify-center gap-2 overflow-hidden py-2 active:opacity-70',
+        isCompact ? 'min-h-12 rounded-input px-4' : 'min-h-14 rounded-button px-3',
         look.className,
         isDisabled && 'opacity-50',
         props.className,

@@ -36,14 +36,14 @@ export function Chip({
       <View
         className={clsx(
           'min-h-10 min-w-12 flex-row items-center justify-center gap-1.5 rounded-card border px-3.5 py-1.5',
-          isSelected ? 'border-primary bg-primary' : 'border-divider bg-card',
+          isSelected ? 'border-primary bg-primary' : 'border-control-edge bg-card',
         )}
       >
-        {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
+        {leadingIcon && <Icon name={leadingIcon} size={16} isInline color={color} />}
         <AppText variant="label" color={color} className="shrink">
           {label}
         </AppText>
-        {role === 'button' && <Icon name="chevron-down" size={14} color={color} />}
+        {role === 'button' && <Icon name="chevron-down" size={14} isInline color={color} />}
       </View>
     </Pressable>
   )

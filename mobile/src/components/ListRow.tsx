@@ -31,7 +31,11 @@ export function ListRow({ title, subtitle, action, onPress, children, ...props }
   const chevron = hasChevron && <Icon name="chevron-forward" size={18} color="secondary" />
   const text = (
     <View className={clsx('gap-0.5', !isStacked && 'flex-1')}>
-      <AppText variant="rowTitle" color={props.titleColor}>
+      <AppText
+        variant="rowTitle"
+        color={props.titleColor}
+        className={clsx(isStacked && 'tracking-[-0.5px]')}
+      >
         {title}
       </AppText>
       {subtitle ? (

@@ -7,7 +7,7 @@ import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement'
 
-export const TONE_ICONS: Record<Tone, IconName> = {
+const TONE_ICONS: Record<Tone, IconName> = {
   info: 'information-circle',
   neutral: 'information-circle',
   success: 'checkmark-circle',
@@ -33,7 +33,7 @@ export function Notice({ message, tone = 'info', icon, children }: NoticeProps) 
       style={{ backgroundColor: colors[`${tone}-fill`] }}
     >
       <View className="flex-row gap-2">
-        <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />
+        <Icon name={icon ?? TONE_ICONS[tone]} color={tone} isInline />
         <AppText variant="secondary" color={tone} className="flex-1">
           {message}
         </AppText>

@@ -38,7 +38,7 @@ export function Field({ label, hint, error, focusRef, children }: FieldFrameProp
       {children}
       {error ? (
         <View role="alert" aria-live="polite" className="flex-row gap-1.5">
-          <Icon name="alert-circle" size={18} color="danger" />
+          <Icon name="alert-circle" size={18} isInline color="danger" />
           <AppText variant="secondary" color="danger" className="flex-1">
             {error}
           </AppText>

@@ -16,7 +16,7 @@ export interface InputBoxProps extends TextInputProps {
 }
 
 export function getBoxClasses(isInvalid: boolean, isFocused = false): string {
-  const borderColor = isFocused ? 'border-link' : 'border-divider'
+  const borderColor = isFocused ? 'border-link' : 'border-control-edge'
   return clsx(
     'min-h-[52px] flex-row items-center rounded-input border-2 bg-surface',
     isInvalid ? 'border-danger' : borderColor,

@@ -8,16 +8,22 @@ import { ScreenFrame, type ScreenFrameProps, useContentPadding } from './ScreenF
 import { useRefreshControl } from './useRefreshControl'
 
 type ScrollScaffoldProps = PropsWithChildren<
-  ScreenFrameProps & Pick<ScrollViewProps, 'refreshControl'>
+  ScreenFrameProps & Pick<ScrollViewProps, 'refreshControl' | 'onScroll'>
 >
 
 /** A scrolling screen whose content needs no query. */
-export function ScrollScaffold({ refreshControl, children, ...frame }: ScrollScaffoldProps) {
+export function ScrollScaffold({
+  refreshControl,
+  onScroll,
+  children,
+  ...frame
+}: ScrollScaffoldProps) {
   const padding = useContentPadding(Boolean(frame.footer))
   return (
     <ScreenFrame {...frame}>
       <KeyboardScrollView
         refreshControl={refreshControl}
+        onScroll={onScroll}
         contentContainerStyle={{ ...padding, gap: 12 }}
       >
         {children}
@@ -26,7 +32,7 @@ export function ScrollScaffold({ refreshControl, children, ...frame }: ScrollSca
   )
 }
 
-interface DetailScaffoldProps<Data> extends ScreenFrameProps {
+interface DetailScaffoldProps<Data> extends ScreenFrameProps, Pick<ScrollViewProps, 'onScroll'> {
   query: QueryState<Data>
   /** Shown in every state, above the content. */
   header?: ReactNode

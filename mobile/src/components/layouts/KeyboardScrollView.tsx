@@ -5,12 +5,12 @@ import { KeyboardEvents } from 'react-native-keyboard-controller'
 // Keeps the error or the character count under the input in view too.
 const INPUT_CLEARANCE = 40
 
-type KeyboardScrollViewProps = Omit<ScrollViewProps, 'onLayout' | 'onScroll'> & {
+type KeyboardScrollViewProps = Omit<ScrollViewProps, 'onLayout'> & {
   ref?: Ref<ScrollView>
 }
 
 /** For use inside a `KeyboardAvoidingView`, which shrinks it but does not scroll to the input. */
-export function KeyboardScrollView({ ref, ...props }: KeyboardScrollViewProps) {
+export function KeyboardScrollView({ ref, onScroll, ...props }: KeyboardScrollViewProps) {
   const scrollViewRef = useRef<ScrollView>(null)
   const contentRef = useRef<View>(null)
   const viewportRef = useRef({ offset: 0, height: 0 })
@@ -45,8 +45,9 @@ export function KeyboardScrollView({ ref, ...props }: KeyboardScrollViewProps) {
       onLayout={({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height
       }}
-      onScroll={({ nativeEvent }) => {
-        viewportRef.current.offset = nativeEvent.contentOffset.y
+      onScroll={(event) => {
+        viewportRef.current.offset = event.nativeEvent.contentOffset.y
+        onScroll?.(event)
       }}
       {...props}
     />

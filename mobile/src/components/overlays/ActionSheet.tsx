@@ -43,7 +43,7 @@ export function ActionSheet({ actions, onClose, ...sheet }: ActionSheetProps) {
 
   return (
     <Sheet {...sheet} onClose={onClose} onDismiss={runChosenAction}>
-      <View className="-mx-3">
+      <View className="-mx-4">
         {actions.map(
           (action) =>
             action && (

@@ -62,7 +62,7 @@ export function OptionSheet<Value>({
   if (options.length <= MAX_OPTIONS_WITHOUT_SEARCH) {
     return (
       <Sheet {...sheet} onClose={closeSheet}>
-        <View className="-mx-3">{options.map(renderOption)}</View>
+        <View className="-mx-4">{options.map(renderOption)}</View>
       </Sheet>
     )
   }

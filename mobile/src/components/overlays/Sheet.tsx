@@ -62,7 +62,7 @@ export function Sheet({
             className={clsx('rounded-t-sheet bg-surface', hasList ? 'flex-1' : 'shrink')}
             style={{ paddingBottom: insets.bottom }}
           >
-            <View className="flex-row items-start gap-2 pb-2 pl-5 pr-3 pt-3">
+            <View className="flex-row items-start gap-2 pb-2 pl-4 pr-3.5 pt-3">
               <View className="flex-1 gap-0.5 pt-2.5">
                 <AppText
                   role="heading"

@@ -28,7 +28,7 @@ function ToastCard({ tone, icon, toast }: ToastCardProps) {
           toast.hide()
           toast.onPress()
         }}
-        className="flex-row items-center gap-3 rounded-card border border-divider bg-surface p-3"
+        className="flex-row items-center gap-3 rounded-card border border-control-edge bg-surface p-3"
         style={{ boxShadow: `0 8px 24px -8px ${colors.scrim}` }}
       >
         <IconTile icon={icon} tone={tone} />

@@ -9,7 +9,7 @@ export const home = {
   seeAll: 'See all',
   missingAddress: {
     title: 'Add your street address',
-    hint: 'A volunteer at {{campus}} reads it to the dispatcher in an emergency.',
+    hint: 'The dispatcher needs it in an emergency at {{campus}}.',
   },
   setup: {
     title: 'Set up your team',

@@ -29,7 +29,7 @@ export function AnnouncementCard({ announcement }: { announcement: AnnouncementR
         {announcement.body}
       </AppText>
       <View className="flex-row items-center gap-2 pt-1.5">
-        <Avatar person={author} size={26} />
+        {!isNarrow && <Avatar person={author} size={26} />}
         <AppText variant="caption" className="flex-1">
           {joinDetails(author.name, formatRelativeDate(createdAt), campusName)}
         </AppText>

@@ -6,9 +6,10 @@ import { AppText } from '../../components/AppText'
 import { Avatar } from '../../components/Avatar'
 import { Badge } from '../../components/Badge'
 import { Button } from '../../components/Button'
-import { Card } from '../../components/Card'
+import { Card, Divider } from '../../components/Card'
 import { IconButton } from '../../components/IconButton'
 import { DetailScaffold } from '../../components/layouts/DetailScaffold'
+import { ListRow } from '../../components/ListRow'
 import { getVisibleData } from '../../components/states/QueryView'
 import {
   useAnnouncement,
@@ -91,12 +92,13 @@ function AnnouncementBody({ announcement }: { announcement: AnnouncementRead }) 
       <AppText role="heading" variant="heroTitle" selectable>
         {announcement.title}
       </AppText>
-      <View className="flex-row items-center gap-3 border-b border-divider pb-3">
-        <Avatar person={author} size={40} />
-        <View className="flex-1">
-          <AppText variant="rowTitle">{author.name}</AppText>
-          <AppText variant="secondary">{formatDateTime(announcement.createdAt)}</AppText>
-        </View>
+      <View className="-mx-4 -mt-3">
+        <ListRow
+          leading={<Avatar person={author} size={40} />}
+          title={author.name}
+          subtitle={formatDateTime(announcement.createdAt)}
+        />
+        <Divider />
       </View>
       <AppText selectable>{announcement.body}</AppText>
       {editedAt && (

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AppText } from '../../components/AppText'
 import { Avatar } from '../../components/Avatar'
 import { IconButton } from '../../components/IconButton'
+import { BarBackground } from '../../components/layouts/BarBackground'
 import { useMembership } from '../../hooks/useMembership'
 import { useNow } from '../../hooks/useNow'
 import { useMaxBarFontScale } from '../../theme/fontScale'
@@ -20,7 +21,13 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   return hour < 17 ? 'afternoon' : 'evening'
 }
 
-export function GreetingBar({ unreadAlertCount }: { unreadAlertCount: number }) {
+interface GreetingBarProps {
+  unreadAlertCount: number
+  /** Separates the bar from content that has scrolled up to it. */
+  hasBackground: boolean
+}
+
+export function GreetingBar({ unreadAlertCount, hasBackground }: GreetingBarProps) {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
   const insets = useSafeAreaInsets()
@@ -30,7 +37,8 @@ export function GreetingBar({ unreadAlertCount }: { unreadAlertCount: number }) 
   const dayPeriod = getDayPeriod(new Date(useNow(CLOCK_INTERVAL_MS)).getHours())
 
   return (
-    <View className="flex-row items-center gap-3 px-4 pb-1" style={{ paddingTop: insets.top + 12 }}>
+    <View className="flex-row items-center gap-3 px-4 pb-2" style={{ paddingTop: insets.top + 10 }}>
+      {hasBackground && <BarBackground />}
       <Pressable
         role="button"
         aria-label={t('home.openProfile')}

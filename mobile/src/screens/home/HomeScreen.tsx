@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button, ButtonRow } from '../../components/Button'
 import { DetailScaffold } from '../../components/layouts/DetailScaffold'
 import { getVisibleData } from '../../components/states/QueryView'
 import { useHome } from '../../hooks/home'
+import { useIsNarrow } from '../../theme/fontScale'
 import { LatestAlertsSection } from '../alerts/LatestAlertsSection'
 import { NotificationPrompt } from '../alerts/NotificationPrompt'
 import { AnnouncementsSection } from '../announcements/AnnouncementsSection'
@@ -24,19 +26,29 @@ export function HomeScreen() {
   const { navigate } = useNavigation()
   const query = useHome()
   const loadedHome = getVisibleData(query)
+  const isNarrow = useIsNarrow()
+  const [isScrolled, setIsScrolled] = useState(false)
 
   return (
     <DetailScaffold
       title={t('tabs.Home')}
-      appBar={<GreetingBar unreadAlertCount={loadedHome?.unreadAlertCount ?? 0} />}
+      appBar={
+        <GreetingBar
+          unreadAlertCount={loadedHome?.unreadAlertCount ?? 0}
+          hasBackground={isScrolled}
+        />
+      }
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       query={query}
       skeletonShape="rows"
       // The header holds what must be within reach even when Home has not loaded.
       header={
         <>
+          {/* With large text the duty card fills the screen, and would hide this button. */}
+          {isNarrow && <GetHelpButton />}
           {loadedHome ? <CurrentDutySection home={loadedHome} /> : <ActiveEmergencyList />}
           <ButtonRow>
-            <GetHelpButton />
+            {!isNarrow && <GetHelpButton />}
             <Button
               label={t('home.newReport')}
               variant="secondary"

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { DeviceRead } from '../../api/generated/types.gen'
 import { AppText } from '../../components/AppText'
-import { Badge } from '../../components/Badge'
+import { Badge, BadgeRow } from '../../components/Badge'
 import { Button } from '../../components/Button'
 import { RowGroup } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
@@ -58,9 +58,12 @@ function DeviceRow({ id, name, isCurrent, signedInAt, lastUsedAt }: DeviceRead) 
       leading={<IconTile icon="phone-portrait" tone={isCurrent ? 'success' : 'neutral'} />}
       title={name}
       subtitle={t('settings.devices.signedIn', { date: formatRelativeDate(signedInAt) })}
-      trailing={isCurrent && <Badge label={t('settings.devices.current')} tone="success" />}
     >
-      {!isCurrent && (
+      {isCurrent ? (
+        <BadgeRow>
+          <Badge label={t('settings.devices.current')} tone="success" />
+        </BadgeRow>
+      ) : (
         <>
           <AppText variant="secondary">
             {t('settings.devices.lastUsed', { date: formatRelativeDate(lastUsedAt) })}

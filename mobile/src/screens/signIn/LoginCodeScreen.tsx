@@ -1,12 +1,14 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { getErrorCode } from '../../api/errors'
 import { Button } from '../../components/Button'
 import { Field } from '../../components/forms/Field'
 import { InputBox } from '../../components/forms/InputBox'
 import { WelcomeCard, WelcomeScaffold } from '../../components/layouts/WelcomeScaffold'
 import { useVerifyLoginCode } from '../../hooks/session'
 import type { ScreenProps } from '../../navigation/types'
+import { describeError } from '../../utils/toasts'
 import { ResendButton } from './ResendButton'
 import { SignInSubmit } from './SignInSubmit'
 import { useSignInRequest } from './useSignInRequest'
@@ -20,6 +22,9 @@ export function LoginCodeScreen({ navigation, route }: ScreenProps<'LoginCode'>)
   const [isIncomplete, setIsIncomplete] = useState(false)
   const verifyLoginCode = useVerifyLoginCode(email)
   const { state, runRequest } = useSignInRequest()
+  const isRefused = state.status === 'failed' && getErrorCode(state.error) === 'code_refused'
+  const refusal = isRefused ? describeError(state.error) : undefined
+  const error = isIncomplete ? t('signIn.codeIncomplete') : refusal
 
   function submitCode(digits: string): void {
     setIsIncomplete(digits.length < CODE_LENGTH)
@@ -40,11 +45,7 @@ export function LoginCodeScreen({ navigation, route }: ScreenProps<'LoginCode'>)
   return (
     <WelcomeScaffold title={t('signIn.codeTitle')} subtitle={t('signIn.codeSubtitle', { email })}>
       <WelcomeCard>
-        <Field
-          label={t('signIn.code')}
-          hint={t('signIn.codeHint')}
-          error={isIncomplete ? t('signIn.codeIncomplete') : undefined}
-        >
+        <Field label={t('signIn.code')} hint={t('signIn.codeHint')} error={error}>
           <InputBox
             autoFocus
             aria-label={t('signIn.code')}
@@ -52,11 +53,15 @@ export function LoginCodeScreen({ navigation, route }: ScreenProps<'LoginCode'>)
             onChangeText={changeCode}
             inputMode="numeric"
             autoComplete="one-time-code"
-            isInvalid={isIncomplete}
+            isInvalid={Boolean(error)}
             isCode
           />
         </Field>
-        <SignInSubmit label={t('signIn.verify')} state={state} onPress={() => submitCode(code)} />
+        <SignInSubmit
+          label={t('signIn.verify')}
+          state={isRefused ? { status: 'idle' } : state}
+          onPress={() => submitCode(code)}
+        />
         <ResendButton
           email={email}
           initialWaitSeconds={resendAfterSeconds}

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { AppText } from '../../components/AppText'
 import { Button } from '../../components/Button'
 import { useRequestLoginCode } from '../../hooks/session'
 import { useNow } from '../../hooks/useNow'
@@ -30,12 +31,18 @@ export function ResendButton({ email, initialWaitSeconds, onSent }: ResendButton
     }
   }
 
+  if (waitSeconds > 0) {
+    return (
+      <AppText color="secondary" className="py-1 text-center">
+        {t('signIn.resendIn', { count: waitSeconds })}
+      </AppText>
+    )
+  }
   return (
     <Button
-      label={waitSeconds > 0 ? t('signIn.resendIn', { count: waitSeconds }) : t('signIn.resend')}
+      label={t('signIn.resend')}
       variant="link"
       isCompact
-      isDisabled={waitSeconds > 0}
       isBusy={requestLoginCode.isPending}
       onPress={resendCode}
       className="-my-2"
