@@ -30,7 +30,7 @@ export function SegmentedControl<Value extends string>({
             hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => onChange(segment.value)}
             className={clsx(
-              'min-h-10 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-[14px] px-2 py-1.5 active:opacity-70',
+              'min-h-10 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-[14px] px-1 py-1.5 active:opacity-70',
               isSelected && 'bg-primary',
             )}
           >

@@ -4,6 +4,8 @@ import { View } from 'react-native'
 import { SectionHeader } from '../Section'
 import { NextPageStatus } from '../states/NextPageStatus'
 import { getVisibleData, type QueryState, QueryView } from '../states/QueryView'
+import { ReloadIndicator } from '../states/ReloadIndicator'
+import { Skeleton } from '../states/Skeleton'
 import { ScreenFrame, type ScreenFrameProps, useContentPadding } from './ScreenFrame'
 import { useRefreshControl } from './useRefreshControl'
 import { VirtualList } from './VirtualList'
@@ -68,7 +70,11 @@ export function ListScaffold<Item extends { id: string }>({
         refreshControl={refreshControl}
         contentContainerStyle={padding}
         ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
-        ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
+        ListEmptyComponent={
+          <QueryView query={query}>
+            {() => (query.isPlaceholderData ? <Skeleton /> : empty)}
+          </QueryView>
+        }
         ListFooterComponent={
           <NextPageStatus
             isLoading={query.isFetchingNextPage}
@@ -77,6 +83,7 @@ export function ListScaffold<Item extends { id: string }>({
           />
         }
       />
+      {query.isPlaceholderData && items.length > 0 && <ReloadIndicator />}
     </ScreenFrame>
   )
 }

@@ -1,6 +1,7 @@
 import { useRef } from 'react'
 import { Platform, View } from 'react-native'
 
+import { useIsNarrow } from '../../theme/fontScale'
 import type { IconName } from '../Icon'
 import { IconTile } from '../IconTile'
 import { ListRow } from '../ListRow'
@@ -25,6 +26,7 @@ interface ActionSheetProps {
 
 /** Keep it mounted while it closes: on iOS the chosen action runs after that. */
 export function ActionSheet({ actions, onClose, ...sheet }: ActionSheetProps) {
+  const isNarrow = useIsNarrow()
   const chosenActionRef = useRef<SheetAction>(undefined)
 
   function runChosenAction(): void {
@@ -53,7 +55,9 @@ export function ActionSheet({ actions, onClose, ...sheet }: ActionSheetProps) {
                 subtitle={action.description}
                 titleColor={action.isDestructive ? 'danger' : 'default'}
                 leading={
-                  <IconTile icon={action.icon} tone={action.isDestructive ? 'danger' : 'info'} />
+                  !isNarrow && (
+                    <IconTile icon={action.icon} tone={action.isDestructive ? 'danger' : 'info'} />
+                  )
                 }
                 hasChevron={false}
                 onPress={() => chooseAction(action)}

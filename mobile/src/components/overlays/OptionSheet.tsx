@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
+import { useIsNarrow } from '../../theme/fontScale'
 import { includesSearch } from '../../utils/text'
 import { AppText } from '../AppText'
 import { Icon } from '../Icon'
@@ -96,6 +97,7 @@ interface OptionRowProps {
 }
 
 export function OptionRow({ role, option, isSelected, onPress }: OptionRowProps) {
+  const isNarrow = useIsNarrow()
   const emptyIcon = role === 'radio' ? 'ellipse-outline' : 'square-outline'
   const selectedIcon = role === 'radio' ? 'checkmark-circle' : 'checkbox'
   return (
@@ -108,7 +110,8 @@ export function OptionRow({ role, option, isSelected, onPress }: OptionRowProps)
       <ListRow
         title={option.label}
         subtitle={option.description}
-        leading={option.leading}
+        // A stacked row would put the check mark between two labels.
+        leading={!isNarrow && option.leading}
         trailing={
           <Icon
             name={isSelected ? selectedIcon : emptyIcon}

@@ -54,7 +54,7 @@ export const states = {
   noAccessTitle: 'No access',
   noAccessMessage: 'Your role doesn’t include this. Ask your team’s admin if you need it.',
   noResultsTitle: 'Nothing matches',
-  noResultsMessage: 'Try fewer words, or clear the filters.',
+  noResultsMessage: 'Try something different, or start over.',
   notFoundTitle: 'No longer here',
   notFoundMessage: 'It may have been removed or cancelled.',
   offlineBanner: 'You’re offline. Showing what was saved.',
