@@ -2,6 +2,8 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs'
 import path from 'node:path'
 
+const MAX_BUNDLE_BYTES = 7_000_000
+
 for (const platform of ['ios', 'android']) {
   const directory = path.join('mobile/dist/_expo/static/js', platform)
   const bundleName = readdirSync(directory).find((name) => name.endsWith('.hbc'))
@@ -17,6 +19,12 @@ for (const platform of ['ios', 'android']) {
   if (devSources.length > 0) {
     throw new Error(`The ${platform} bundle holds development code: ${devSources.join(', ')}`)
   }
-  const megabytes = (statSync(bundlePath).size / 1e6).toFixed(2)
+  const { size: byteCount } = statSync(bundlePath)
+  if (byteCount >= MAX_BUNDLE_BYTES) {
+    throw new Error(
+      `The ${platform} bundle has ${byteCount} bytes; the limit is ${MAX_BUNDLE_BYTES}.`,
+    )
+  }
+  const megabytes = (byteCount / 1e6).toFixed(2)
   console.log(`${platform}: ${megabytes} MB of Hermes bytecode, no development code`)
 }
