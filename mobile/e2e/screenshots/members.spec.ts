@@ -22,6 +22,10 @@ test('members', async ({ signInAs }) => {
   await captureScreen(phone, 'members-empty')
 
   await phone.tap('Team')
+  await phone.type('Search by name or e-mail', 'zebedee')
+  await phone.expectText('Nothing matches')
+  await captureScreen(phone, 'members-no-results')
+
   await phone.type('Search by name or e-mail', 'omar')
   await phone.tap(/^Omar/)
   await phone.expectText('Tap to call')
@@ -33,6 +37,29 @@ test('members', async ({ signInAs }) => {
   await phone.tap('Back', /^Deactivate See/)
   await phone.expectText('What changes')
   await captureScreen(phone, 'member-deactivation')
+
+  await phone.tap('Deactivate Omar')
+  await phone.expectText('Reactivate')
+  await captureScreen(phone, 'member-deactivated')
+})
+
+test('members while loading, failing and offline', async ({ signInAs }) => {
+  const phone = await signInAs('omar', { withContent: false })
+  await phone.page.route('**/members?*status=invited*', () => {})
+  await phone.page.route('**/members?*status=deactivated*', (route) =>
+    route.fulfill({ status: 500 }),
+  )
+  await phone.tap('More', /^Members/, 'Invited')
+  await captureScreen(phone, 'members-loading')
+
+  await phone.tap('Deactivated')
+  await phone.expectText('This didn’t load')
+  await captureScreen(phone, 'members-error')
+
+  await phone.tap('Team')
+  await phone.setConnected(false)
+  await phone.expectText(/You’re offline/)
+  await captureScreen(phone, 'members-offline')
 })
 
 test('campuses and exports', async ({ signInAs }) => {
@@ -44,7 +71,17 @@ test('campuses and exports', async ({ signInAs }) => {
   await phone.tap(/^North Campus/)
   await captureScreen(phone, 'campus-edit')
 
-  await phone.tap('Back', 'Back', /^Export/)
+  await phone.tap('Archive campus')
+  await phone.expectText('Archive North Campus?')
+  await phone.tap('Archive campus')
+  await phone.expectText('Restore campus')
+  await captureScreen(phone, 'campus-archived')
+
+  await phone.tap('Back', 'Back', /^Audit log/)
+  await phone.expectText('Archived a campus')
+  await captureScreen(phone, 'audit-log-campus')
+
+  await phone.tap('Back', /^Export/)
   await captureScreen(phone, 'exports')
 })
 
@@ -66,6 +103,10 @@ test('a new church', async ({ openPhone }) => {
   await phone.tap('More', /^Members/)
   await phone.expectText('It’s just you so far')
   await captureScreen(phone, 'members-new-church')
+
+  await phone.tap('Accolades')
+  await phone.expectText('No accolades yet')
+  await captureScreen(phone, 'accolades-empty')
 })
 
 test('roster import', async ({ signInAs }) => {
@@ -94,6 +135,9 @@ test('roster import', async ({ signInAs }) => {
   await phone.tap('Yes, that’s right', 'Mar 4, 2031')
   await phone.expectText('CPR expires Mar 4, 2031')
   await captureScreen(phone, 'import-preview')
+
+  await phone.findText('Sam Cole').evaluate((name) => name.scrollIntoView({ block: 'center' }))
+  await captureScreen(phone, 'import-rows')
 
   await phone.tap(/^Columns/)
   await captureScreen(phone, 'import-columns')

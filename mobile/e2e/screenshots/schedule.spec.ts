@@ -20,6 +20,10 @@ test('calendar views', async ({ signInAs }) => {
 
   await phone.tap('List', 'Mine')
   await captureScreen(phone, 'schedule-list-mine')
+
+  await phone.tap(/^Type:/, 'Other')
+  await phone.expectText('Nothing matches')
+  await captureScreen(phone, 'schedule-no-results')
 })
 
 test('a leader’s event, picker and rotation', async ({ signInAs }) => {
@@ -31,11 +35,18 @@ test('a leader’s event, picker and rotation', async ({ signInAs }) => {
   await phone.expectText('Best fit')
   await captureScreen(phone, 'schedule-assign')
 
+  await phone.type('Search people', 'zebedee')
+  await phone.expectText('Nothing matches')
+  await captureScreen(phone, 'schedule-assign-no-results')
+
   await phone.type('Search people', 'evelyn')
   await phone.tap('Assign Evelyn Brandt')
   await captureScreen(phone, 'schedule-assign-override')
 
-  await phone.tap('Cancel', 'Close', 'Options for Medical', 'Edit shift')
+  await phone.tap('Cancel', 'Close', 'Options for Medical')
+  await captureScreen(phone, 'schedule-shift-menu')
+
+  await phone.tap('Edit shift')
   await phone.expectText('Required accolades')
   await captureScreen(phone, 'schedule-shift-form')
 
@@ -50,6 +61,9 @@ test('a leader’s event, picker and rotation', async ({ signInAs }) => {
   await phone.tap('Options for Children’s wing', /^Edit rotation/)
   await phone.expectText('Show more turns')
   await captureScreen(phone, 'schedule-rotation')
+
+  await phone.findText('Preview').evaluate((heading) => heading.scrollIntoView())
+  await captureScreen(phone, 'schedule-rotation-preview')
 })
 
 test('a member’s shifts', async ({ signInAs }) => {
@@ -76,7 +90,10 @@ test('an empty schedule', async ({ signInAs }) => {
   await phone.expectText('Nothing coming up')
   await captureScreen(phone, 'schedule-list-empty')
 
-  await phone.tap('Add event')
+  await phone.tap('Add event', 'Create event')
+  await phone.expectText('This is needed.')
+  await captureScreen(phone, 'schedule-event-form-invalid')
+
   await phone.type('Title', 'Christmas Eve candlelight service and community supper')
   await phone.tap(/^Repeats/)
   await captureScreen(phone, 'schedule-repeat-options')

@@ -25,7 +25,10 @@ test('accolades', async ({ signInAs }) => {
   await phone.expectText(/^Expired /)
   await captureScreen(phone, 'accolades-of-member')
 
-  await phone.tap('Grant an accolade', 'First aid')
+  await phone.tap(/^CPR Earned/)
+  await captureScreen(phone, 'accolade-menu')
+
+  await phone.tap('Close', 'Grant an accolade', 'First aid')
   await captureScreen(phone, 'accolade-grant')
 })
 
@@ -98,9 +101,13 @@ test('auto-fill', async ({ signInAs }) => {
 
 test('auto-fill with an open slot and a skipped person', async ({ signInAs }) => {
   const phone = await signInAs('dana', EMPTY_CHURCH)
+  await phone.tap('Schedule', 'Auto-fill open slots', 'Propose people')
+  await phone.expectText('Nothing to fill')
+  await captureScreen(phone, 'auto-fill-empty')
+
   const requiredAccoladeIds = [await createCprAccolade(phone, ['Dana Whitlock', 'Jon Tate'])]
   await createEvent(phone, { shifts: [{ roleName: 'Medical', slotCount: 3, requiredAccoladeIds }] })
-  await phone.tap('Schedule', 'Auto-fill open slots', 'Propose people', /^Still open/)
+  await phone.tap('Change dates or campus', 'Propose people', /^Still open/)
   await captureScreen(phone, 'auto-fill-open')
 
   await requestJson(phone, 'PUT', '/me/serving-preference', { weeks: [4], monthlyMaximum: null })
