@@ -21,7 +21,7 @@ test('calendar views', async ({ signInAs }) => {
   await phone.tap('List', 'Mine')
   await captureScreen(phone, 'schedule-list-mine')
 
-  await phone.tap(/^Type:/, 'Other')
+  await phone.tap(/^Type:/, 'Other', /^Campus:/, 'North Campus')
   await phone.expectText('Nothing matches')
   await captureScreen(phone, 'schedule-no-results')
 })

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { openURL } from 'expo-linking'
 
 import type { MemberRead } from '../../src/api/generated/types.gen'
 import { MemberFormScreen } from '../../src/screens/members/MemberFormScreen'
 import { MemberScreen } from '../../src/screens/members/MemberScreen'
+import { MembersScreen } from '../../src/screens/members/MembersScreen'
 import { buildAccount } from '../support/accounts'
 import { fakeServer, matchPath } from '../support/fakeServer'
 import { renderScreen } from '../support/renderScreen'
@@ -72,4 +73,17 @@ test('saving does not send a role that was left unchanged', async () => {
 
   await screen.findByText(/The server is busy/)
   expect(JSON.parse(fakeServer.history.patch[0].data)).toEqual({ campusIds: [CAMPUS.id] })
+})
+
+test('active members are not listed under Deactivated while it loads', async () => {
+  fakeServer.onGet(matchPath('/campuses')).reply(200, [CAMPUS])
+  fakeServer.onGet(matchPath('/members')).replyOnce(200, { items: [MEMBER], nextCursor: null })
+  fakeServer.onGet(matchPath('/members')).reply(() => new Promise(() => {}))
+  renderScreen(await signIn(await launchServices(), buildAccount('admin')), MembersScreen)
+  await screen.findByText(MEMBER.name)
+
+  await act(async () => void fireEvent.press(screen.getByText('Deactivated')))
+
+  expect(screen.queryByText(MEMBER.name)).toBeNull()
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen()
 })

@@ -38,6 +38,12 @@ test('an unanswered shift that others have filled says "Shift full"', async () =
   expect(screen.getByText(/^Shift full/)).toBeOnTheScreen()
 })
 
+test('a shift whose slots all await an answer offers to ask someone else too', async () => {
+  await renderEvent({ canAssign: true, openCount: 0 })
+
+  expect(screen.getByRole('button', { name: 'Ask someone else too: Medical' })).toBeOnTheScreen()
+})
+
 test('a member who cannot take an open slot is told why', async () => {
   await renderEvent({ myWarnings: [MISSING_CPR] })
 

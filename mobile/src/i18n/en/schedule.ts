@@ -141,7 +141,10 @@ export const schedule = {
     cannotSignUp: 'You can’t take this slot. {{reasons}}.',
   },
   candidates: {
-    open: 'Assign',
+    assign: 'Assign',
+    assignLabel: 'Assign {{roleName}}',
+    assignExtra: 'Ask someone else too',
+    assignExtraLabel: 'Ask someone else too: {{roleName}}',
     title: 'Assign {{roleName}}',
     search: 'Search people',
     bestFit: 'Best fit',

@@ -1,7 +1,5 @@
-import { View } from 'react-native'
-
 import type { HeldAccoladeRead } from '../../api/generated/types.gen'
-import { Badge } from '../../components/Badge'
+import { Badge, BadgeRow } from '../../components/Badge'
 import { describeHeldAccolade, STATUS_STYLES } from './wording'
 
 export function AccoladeBadges({ accolades }: { accolades: HeldAccoladeRead[] }) {
@@ -9,7 +7,7 @@ export function AccoladeBadges({ accolades }: { accolades: HeldAccoladeRead[] })
     return null
   }
   return (
-    <View className="flex-row flex-wrap gap-1.5 pt-1">
+    <BadgeRow>
       {accolades.map((accolade) => (
         <Badge
           key={accolade.accoladeId}
@@ -17,6 +15,6 @@ export function AccoladeBadges({ accolades }: { accolades: HeldAccoladeRead[] })
           {...STATUS_STYLES[accolade.status]}
         />
       ))}
-    </View>
+    </BadgeRow>
   )
 }

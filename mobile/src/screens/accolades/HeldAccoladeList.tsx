@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import type { HeldAccoladeRead } from '../../api/generated/types.gen'
-import { AppText } from '../../components/AppText'
-import { Badge } from '../../components/Badge'
-import { Card, RowGroup } from '../../components/Card'
+import { Badge, BadgeRow } from '../../components/Badge'
+import { RowGroup } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
 import { ListRow } from '../../components/ListRow'
+import { EmptyCard } from '../../components/states/EmptyView'
 import { formatDate } from '../../utils/wallTime'
 import { describeExpiry, STATUS_STYLES } from './wording'
 
@@ -19,14 +18,7 @@ interface HeldAccoladeListProps {
 export function HeldAccoladeList({ accolades, emptyMessage, onSelect }: HeldAccoladeListProps) {
   const { t } = useTranslation()
   if (accolades.length === 0) {
-    return (
-      <Card className="flex-row items-center gap-3">
-        <IconTile icon="ribbon-outline" tone="neutral" />
-        <AppText color="secondary" className="flex-1">
-          {emptyMessage}
-        </AppText>
-      </Card>
-    )
+    return <EmptyCard message={emptyMessage} />
   }
   return (
     <RowGroup>
@@ -38,9 +30,9 @@ export function HeldAccoladeList({ accolades, emptyMessage, onSelect }: HeldAcco
           subtitle={t('accolades.earned', { date: formatDate(accolade.grantedOn) })}
           onPress={onSelect && (() => onSelect(accolade))}
         >
-          <View className="flex-row pt-1">
+          <BadgeRow>
             <Badge label={describeExpiry(accolade)} {...STATUS_STYLES[accolade.status]} />
-          </View>
+          </BadgeRow>
         </ListRow>
       ))}
     </RowGroup>

@@ -34,7 +34,7 @@ export function AuditEntryRow({ entry }: { entry: AuditEntryRead }) {
         subtitle={joinDetails(entry.actorName, formatTime(entry.createdAt))}
         onPress={getOpenHandler()}
       >
-        {entry.targetLabel ? (
+        {entry.targetLabel && entry.targetLabel !== entry.actorName ? (
           <AppText variant="secondary" color="default">
             {entry.targetLabel}
           </AppText>

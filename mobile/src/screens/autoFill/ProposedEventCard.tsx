@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
@@ -9,6 +10,7 @@ import { DateTile } from '../../components/DateTile'
 import { Icon } from '../../components/Icon'
 import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
+import { useIsNarrow } from '../../theme/fontScale'
 import { joinDetails } from '../../utils/text'
 import { formatWeekdayTime } from '../schedule/dateText'
 import { countUnfilledSlots, type DraftEvent, type DraftShift, type DraftSlot } from './draft'
@@ -40,6 +42,7 @@ export function ProposedEventCard({
 
 function ShiftSlots({ shift, onSelectSlot }: SlotSelectionProps & { shift: DraftShift }) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const unfilledCount = countUnfilledSlots(shift)
   const shiftLabel = describeShift(shift)
   return (
@@ -59,8 +62,13 @@ function ShiftSlots({ shift, onSelectSlot }: SlotSelectionProps & { shift: Draft
             onPress={() => onSelectSlot({ shift, person })}
             className="max-w-full py-1 active:opacity-70"
           >
-            <View className="min-h-10 flex-row items-center gap-1.5 rounded-full bg-neutral-fill pl-1.5 pr-2.5">
-              <Avatar person={person} size={28} />
+            <View
+              className={clsx(
+                'min-h-10 flex-row items-center gap-1.5 rounded-card bg-neutral-fill py-1.5 pr-2.5',
+                isNarrow ? 'pl-3' : 'pl-1.5',
+              )}
+            >
+              {!isNarrow && <Avatar person={person} size={28} />}
               <AppText variant="label" className="shrink">
                 {person.hasJoined
                   ? person.name

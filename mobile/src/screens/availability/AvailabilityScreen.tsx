@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
 
-import { AppText } from '../../components/AppText'
 import { Button } from '../../components/Button'
-import { Card, RowGroup } from '../../components/Card'
+import { RowGroup } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
 import { DetailScaffold } from '../../components/layouts/DetailScaffold'
 import { ListRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
+import { EmptyCard } from '../../components/states/EmptyView'
 import { useAvailability } from '../../hooks/availability'
 import type { ScreenProps } from '../../navigation/types'
 import { UnavailabilityCard } from './UnavailabilityCard'
@@ -19,14 +19,7 @@ export function AvailabilityScreen({ navigation }: ScreenProps<'Availability'>) 
       {({ unavailabilities, weeks, monthlyMaximum }) => (
         <>
           <Section title={t('availability.away.title')}>
-            {unavailabilities.length === 0 && (
-              <Card className="flex-row items-center gap-3">
-                <IconTile icon="airplane-outline" tone="neutral" />
-                <AppText color="secondary" className="flex-1">
-                  {t('availability.away.empty')}
-                </AppText>
-              </Card>
-            )}
+            {unavailabilities.length === 0 && <EmptyCard message={t('availability.away.empty')} />}
             {unavailabilities.map((unavailability) => (
               <UnavailabilityCard key={unavailability.id} unavailability={unavailability} />
             ))}

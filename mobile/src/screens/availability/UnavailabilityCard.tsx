@@ -4,15 +4,14 @@ import { View } from 'react-native'
 
 import type { UnavailabilityRead } from '../../api/generated/types.gen'
 import { Card } from '../../components/Card'
-import { DateTile } from '../../components/DateTile'
 import { IconButton } from '../../components/IconButton'
 import { IconTile } from '../../components/IconTile'
 import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
 import { useDeleteUnavailability } from '../../hooks/availability'
 import { requestConfirmation } from '../../stores/confirmationStore'
-import { joinDetails } from '../../utils/text'
-import { formatDateRange, formatWeekdayTime } from '../schedule/dateText'
+import { formatDateRange } from '../schedule/dateText'
+import { ShiftRow } from '../schedule/ShiftRow'
 import { countRangeDays } from './dateRange'
 
 export function UnavailabilityCard({ unavailability }: { unavailability: UnavailabilityRead }) {
@@ -59,11 +58,9 @@ export function UnavailabilityCard({ unavailability }: { unavailability: Unavail
         </View>
       )}
       {conflictingShifts.map((shift) => (
-        <ListRow
+        <ShiftRow
           key={shift.id}
-          leading={<DateTile date={shift.startsAt} />}
-          title={shift.roleName}
-          subtitle={joinDetails(formatWeekdayTime(shift.startsAt), shift.eventTitle)}
+          shift={shift}
           onPress={() => navigate('Event', { eventId: shift.eventId })}
         />
       ))}

@@ -3,7 +3,7 @@ import { Share, View } from 'react-native'
 
 import type { InviteRead, MemberRead } from '../../api/generated/types.gen'
 import { AppText } from '../../components/AppText'
-import { Button } from '../../components/Button'
+import { Button, ButtonRow } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { Notice } from '../../components/Notice'
 import { useResendInvite } from '../../hooks/members'
@@ -67,7 +67,7 @@ export function InviteCard({ member, invite }: { member: MemberRead; invite: Inv
           </AppText>
         </>
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         {!isExpired && (
           <Button
             label={t('members.invite.share')}
@@ -87,7 +87,7 @@ export function InviteCard({ member, invite }: { member: MemberRead; invite: Inv
           requiresConnection
           onPress={resendInvite}
         />
-      </View>
+      </ButtonRow>
     </Card>
   )
 }

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import type { MemberRead } from '../../api/generated/types.gen'
 import { Avatar } from '../../components/Avatar'
-import { Badge } from '../../components/Badge'
+import { Badge, BadgeRow } from '../../components/Badge'
 import { Card } from '../../components/Card'
 import { ListRow } from '../../components/ListRow'
 import { useCampusNames } from '../../hooks/campuses'
@@ -29,9 +28,9 @@ export function MemberRow({ member }: { member: MemberRead }) {
         onPress={() => navigate('Member', { memberId: member.id })}
       >
         {statusBadge && (
-          <View className="flex-row pt-1">
+          <BadgeRow>
             <Badge {...statusBadge} />
-          </View>
+          </BadgeRow>
         )}
         <AccoladeBadges accolades={member.accolades} />
       </ListRow>

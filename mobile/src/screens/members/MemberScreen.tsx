@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import { openURL } from 'expo-linking'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -5,7 +6,7 @@ import { View } from 'react-native'
 import type { MemberRead } from '../../api/generated/types.gen'
 import { AppText } from '../../components/AppText'
 import { Avatar } from '../../components/Avatar'
-import { Badge } from '../../components/Badge'
+import { Badge, BadgeRow } from '../../components/Badge'
 import { Card, RowGroup } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
 import { DetailScaffold } from '../../components/layouts/DetailScaffold'
@@ -14,6 +15,7 @@ import { useCampusNames } from '../../hooks/campuses'
 import { useMember } from '../../hooks/members'
 import { useMembership } from '../../hooks/useMembership'
 import type { ScreenProps } from '../../navigation/types'
+import { useIsNarrow } from '../../theme/fontScale'
 import { callPhoneNumber } from '../../utils/phoneCalls'
 import { showErrorToast } from '../../utils/toasts'
 import { MemberAccoladesSection } from '../accolades/MemberAccoladesSection'
@@ -42,19 +44,20 @@ export function MemberScreen({ route }: ScreenProps<'Member'>) {
 function IdentityCard({ member }: { member: MemberRead }) {
   const { t } = useTranslation()
   const getCampusNames = useCampusNames()
+  const isNarrow = useIsNarrow()
   const statusBadge = getStatusBadge(member)
   return (
-    <Card className="flex-row items-center gap-4">
+    <Card className={isNarrow ? 'gap-3' : 'flex-row items-center gap-4'}>
       <Avatar person={member} size={72} />
-      <View className="flex-1 gap-1">
+      <View className={clsx('gap-1', !isNarrow && 'flex-1')}>
         <AppText role="heading" variant="title">
           {member.name}
         </AppText>
         <AppText variant="secondary">{getCampusNames(member.campusIds)}</AppText>
-        <View className="flex-row flex-wrap gap-1.5 pt-1">
+        <BadgeRow>
           <Badge label={t(`roles.${member.role}`)} tone="info" />
           {statusBadge && <Badge {...statusBadge} />}
-        </View>
+        </BadgeRow>
       </View>
     </Card>
   )

@@ -1,8 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
-import { Button } from '../../components/Button'
+import { Button, ButtonRow } from '../../components/Button'
 import { IconButton } from '../../components/IconButton'
 import { ListScaffold } from '../../components/layouts/ListScaffold'
 import { SearchField } from '../../components/SearchField'
@@ -22,8 +21,9 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
   const { text, setText, search } = useSearchText()
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('team')
   const query = useMembers(search, filter === 'team' ? undefined : filter)
-  const isOnlyMember =
-    filter === 'team' && !search && !query.isPlaceholderData && query.data?.length === 1
+  // The previous rows bridge typing in the search box, but are wrong under another filter.
+  const members = query.isPlaceholderData && !search ? undefined : query.data
+  const isOnlyMember = filter === 'team' && !search && members?.length === 1
   const inviteAction = {
     label: t('members.invite.title'),
     requiresConnection: true,
@@ -47,7 +47,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
   return (
     <ListScaffold
       title={t('members.title')}
-      query={query}
+      query={{ ...query, data: members }}
       actions={
         isAdmin && (
           <IconButton
@@ -67,8 +67,8 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
             onChange={setFilter}
           />
           <SearchField label={t('members.search')} value={text} onChangeText={setText} />
-          {isAdmin && (
-            <View className="flex-row flex-wrap gap-2">
+          {isAdmin && !text && (
+            <ButtonRow>
               <Button
                 label={t('rosterImport.title')}
                 icon="cloud-upload-outline"
@@ -86,7 +86,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
                 className="grow"
                 onPress={() => navigation.navigate('Accolades')}
               />
-            </View>
+            </ButtonRow>
           )}
         </>
       }

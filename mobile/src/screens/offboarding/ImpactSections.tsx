@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next'
 import type { DeactivationImpactRead, DepartureImpactRead } from '../../api/generated/types.gen'
 import { AppText } from '../../components/AppText'
 import { RowGroup } from '../../components/Card'
-import { DateTile } from '../../components/DateTile'
 import { IconTile } from '../../components/IconTile'
 import { ListRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
-import { joinDetails } from '../../utils/text'
-import { formatWallTime } from '../../utils/wallTime'
+import { ShiftRow } from '../schedule/ShiftRow'
 
 interface ImpactSectionsProps extends PropsWithChildren {
   impact: DeactivationImpactRead | DepartureImpactRead
@@ -65,15 +63,7 @@ export function ImpactSections({ impact, children }: ImpactSectionsProps) {
         <Section title={t('offboarding.shiftsTitle')}>
           <RowGroup>
             {futureShifts.map((shift) => (
-              <ListRow
-                key={shift.id}
-                leading={<DateTile date={shift.startsAt} />}
-                title={shift.roleName}
-                subtitle={joinDetails(
-                  formatWallTime(shift.startsAt, 'EEE h:mm a'),
-                  shift.eventTitle,
-                )}
-              />
+              <ShiftRow key={shift.id} shift={shift} />
             ))}
           </RowGroup>
           {unlistedShiftCount > 0 && (

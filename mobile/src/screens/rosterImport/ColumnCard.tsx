@@ -1,7 +1,5 @@
-import { View } from 'react-native'
-
 import type { RosterColumnRead } from '../../api/generated/types.gen'
-import { Badge } from '../../components/Badge'
+import { Badge, BadgeRow } from '../../components/Badge'
 import { Card } from '../../components/Card'
 import { ListRow } from '../../components/ListRow'
 import { describeTarget, getColumnName } from './wording'
@@ -16,13 +14,13 @@ export function ColumnCard({ column, onPress }: { column: RosterColumnRead; onPr
         subtitleLineCount={1}
         onPress={onPress}
       >
-        <View className="flex-row pt-1">
+        <BadgeRow>
           <Badge
             label={describeTarget(column, column.accoladeName)}
             tone={isIgnored ? 'neutral' : 'info'}
             icon={isIgnored ? 'remove' : 'arrow-forward'}
           />
-        </View>
+        </BadgeRow>
       </ListRow>
     </Card>
   )

@@ -10,10 +10,10 @@ import type {
   RosterPreviewRead,
 } from '../../api/generated/types.gen'
 import { zDateMeaning } from '../../api/generated/zod.gen'
-import { AppText } from '../../components/AppText'
-import { Button } from '../../components/Button'
+import { Button, ButtonRow } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
+import { ListRow } from '../../components/ListRow'
 import { addColumnMapping } from '../../services/rosterImport/columnMapping'
 import { OptionPicker } from './OptionPicker'
 import type { RosterEditorProps } from './types'
@@ -126,20 +126,15 @@ function DateMeaningCard({ question, options, onChange }: QuestionProps<DateMean
 
 function QuestionFrame({ text, children }: PropsWithChildren<{ text: string }>) {
   return (
-    <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <IconTile icon="help" tone="warning" />
-        <AppText variant="rowTitle" className="flex-1">
-          {text}
-        </AppText>
+    <Card isFlush>
+      <ListRow leading={<IconTile icon="help" tone="warning" />} title={text} />
+      <View className="px-4 pb-4">
+        <ButtonRow>{children}</ButtonRow>
       </View>
-      <View className="flex-row flex-wrap gap-2">{children}</View>
     </Card>
   )
 }
 
 function AnswerButton(props: { label: string; onPress: () => void }) {
-  return (
-    <Button {...props} variant="tinted" isCompact requiresConnection className="max-w-full grow" />
-  )
+  return <Button {...props} variant="tinted" isCompact requiresConnection className="grow" />
 }

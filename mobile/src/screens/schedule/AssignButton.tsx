@@ -11,12 +11,14 @@ import { confirmOverride } from './warnings'
 export function AssignButton({ shift }: { shift: ShiftRead }) {
   const { t } = useTranslation()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
+  // With no open slot, every slot that is not accepted is waiting for an answer.
+  const action = shift.openCount > 0 ? 'assign' : 'assignExtra'
   return (
     <>
       {shift.canAssign && (
         <Button
-          label={t('schedule.candidates.open')}
-          accessibilityLabel={t('schedule.candidates.title', { roleName: shift.roleName })}
+          label={t(`schedule.candidates.${action}`)}
+          accessibilityLabel={t(`schedule.candidates.${action}Label`, { roleName: shift.roleName })}
           variant={shift.openCount > 0 ? 'tinted' : 'secondary'}
           icon="person-add"
           isCompact

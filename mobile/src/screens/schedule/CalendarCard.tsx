@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -6,6 +7,7 @@ import { AppText } from '../../components/AppText'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { IconButton } from '../../components/IconButton'
+import { useIsNarrow } from '../../theme/fontScale'
 import { formatWallTime } from '../../utils/wallTime'
 import {
   type CalendarPeriod,
@@ -30,6 +32,7 @@ interface CalendarCardProps {
 /** The title and arrows of a month or a week, and a month's grid. */
 export function CalendarCard({ period, selectedDay, events, onSelectDay }: CalendarCardProps) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const isMonth = period === 'month'
   const weekDays = listWeekDays(selectedDay)
   const shownDays = isMonth ? listMonthWeeks(selectedDay).flat() : weekDays
@@ -49,8 +52,8 @@ export function CalendarCard({ period, selectedDay, events, onSelectDay }: Calen
 
   return (
     <Card isFlush>
-      <View className="flex-row items-center py-1 pl-4 pr-1">
-        <View aria-live="polite" className="flex-1 py-1.5">
+      <View className={clsx('py-1', !isNarrow && 'flex-row items-center')}>
+        <View aria-live="polite" className={clsx('pl-4', isNarrow ? 'pr-4 pt-2' : 'flex-1 py-1.5')}>
           <AppText role="heading" variant="section">
             {isMonth
               ? formatWallTime(selectedDay, 'MMMM yyyy')
@@ -62,17 +65,19 @@ export function CalendarCard({ period, selectedDay, events, onSelectDay }: Calen
             </AppText>
           )}
         </View>
-        {!shownDays.includes(getToday()) && (
-          <Button
-            label={t('common.today')}
-            variant="link"
-            isCompact
-            className="-mx-2"
-            onPress={() => onSelectDay(getToday())}
-          />
-        )}
-        {renderArrow('previous')}
-        {renderArrow('next')}
+        <View className="flex-row items-center justify-end pr-1">
+          {!shownDays.includes(getToday()) && (
+            <Button
+              label={t('common.today')}
+              variant="link"
+              isCompact
+              className="-mx-1"
+              onPress={() => onSelectDay(getToday())}
+            />
+          )}
+          {renderArrow('previous')}
+          {renderArrow('next')}
+        </View>
       </View>
       {isMonth && (
         <MonthGrid selectedDay={selectedDay} events={events ?? []} onSelectDay={onSelectDay} />

@@ -3,12 +3,12 @@ import { useState } from 'react'
 import { View } from 'react-native'
 
 import type { CandidateRead, ShiftCandidatesRead } from '../../api/generated/types.gen'
-import { AppText } from '../../components/AppText'
 import { Divider } from '../../components/Card'
 import { VirtualList } from '../../components/layouts/VirtualList'
 import { Sheet } from '../../components/overlays/Sheet'
 import { SearchField } from '../../components/SearchField'
 import { SectionHeader } from '../../components/Section'
+import { EmptyCard, NoResultsView } from '../../components/states/EmptyView'
 import { getVisibleData, type QueryState, QueryView } from '../../components/states/QueryView'
 import { includesSearch, joinDetails } from '../../utils/text'
 import { formatDay } from '../../utils/wallTime'
@@ -95,11 +95,13 @@ export function CandidateSheet({
         ListEmptyComponent={
           <View className="p-4">
             <QueryView query={query}>
-              {() => (
-                <AppText color="secondary" className="text-center">
-                  {t(search ? 'states.noResultsTitle' : 'schedule.candidates.everyoneAssigned')}
-                </AppText>
-              )}
+              {() =>
+                search ? (
+                  <NoResultsView onClear={() => setSearch('')} />
+                ) : (
+                  <EmptyCard message={t('schedule.candidates.everyoneAssigned')} />
+                )
+              }
             </QueryView>
           </View>
         }

@@ -3,10 +3,11 @@ import { View } from 'react-native'
 
 import type { EventRead } from '../../api/generated/types.gen'
 import { AppText } from '../../components/AppText'
-import { Badge } from '../../components/Badge'
+import { Badge, BadgeRow } from '../../components/Badge'
 import { Card } from '../../components/Card'
 import { DateTile } from '../../components/DateTile'
 import { Icon, type IconName } from '../../components/Icon'
+import { useIsNarrow } from '../../theme/fontScale'
 import { joinDetails } from '../../utils/text'
 import { formatDayHeading, formatEventTimes } from './dateText'
 import { describeRepeat } from './repeatRules'
@@ -27,6 +28,7 @@ function FactLine({ icon, text }: { icon: IconName; text: string }) {
 
 export function EventFactsCard({ event }: { event: EventRead }) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   return (
     <Card className="gap-2">
       {event.title.length > MAX_APP_BAR_TITLE_LENGTH && (
@@ -35,12 +37,16 @@ export function EventFactsCard({ event }: { event: EventRead }) {
         </AppText>
       )}
       <View className="flex-row items-center gap-3 pb-1">
-        <DateTile date={event.startsAt} />
+        {!isNarrow && <DateTile date={event.startsAt} />}
         <View className="flex-1 gap-0.5">
           <AppText variant="section">{formatDayHeading(event.startsAt)}</AppText>
           <AppText color="secondary">{formatEventTimes(event)}</AppText>
+          {event.hasEnded && (
+            <BadgeRow>
+              <Badge label={t('schedule.event.ended')} />
+            </BadgeRow>
+          )}
         </View>
-        {event.hasEnded && <Badge label={t('schedule.event.ended')} />}
       </View>
       <FactLine
         icon="location"

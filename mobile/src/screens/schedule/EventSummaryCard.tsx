@@ -30,7 +30,7 @@ export function EventSummaryCard({ event }: { event: EventSummaryRead }) {
           </AppText>
           <View className="max-w-full flex-row flex-wrap gap-1.5">
             {myState === 'assigned' && (
-              <Badge label={t('schedule.ownStates.assigned')} tone="info" icon="star" />
+              <Badge label={t('schedule.ownStates.assigned')} tone="warning" icon="star" />
             )}
             {myState === 'accepted' && (
               <Badge label={t('schedule.ownStates.accepted')} tone="success" icon="star" />
@@ -50,17 +50,15 @@ export function EventSummaryCard({ event }: { event: EventSummaryRead }) {
         </AppText>
       </View>
       {event.slotCount > 0 && (
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
           {event.people.length > 0 && <AvatarStack people={event.people} />}
-          <View aria-hidden className="flex-1">
+          <View aria-hidden className="w-8 grow">
             <ProgressBar
               fraction={event.filledCount / event.slotCount}
               accessibilityLabel={filledText}
             />
           </View>
-          <AppText variant="secondary" className="shrink">
-            {filledText}
-          </AppText>
+          <AppText variant="secondary">{filledText}</AppText>
         </View>
       )}
     </Card>

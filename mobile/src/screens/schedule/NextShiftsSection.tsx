@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { clsx } from 'clsx'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
@@ -11,6 +12,7 @@ import { IconTile } from '../../components/IconTile'
 import { ListRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
 import { useSchedulePrefetch } from '../../hooks/schedule/calendar'
+import { useIsNarrow } from '../../theme/fontScale'
 import { joinDetails } from '../../utils/text'
 import { SubstitutionsSection } from '../substitutions/SubstitutionsSection'
 import { formatWeekdayTime } from './dateText'
@@ -57,18 +59,22 @@ export function NextShiftsSection({ home: { nextShifts } }: { home: HomeRead }) 
 function OwnShiftRow({ shift }: { shift: OwnShiftRead }) {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
+  const isNarrow = useIsNarrow()
   const isUnanswered = shift.state === 'assigned'
   return (
     <>
       <Pressable
         role="button"
         onPress={() => navigate('Event', { eventId: shift.eventId })}
-        className="min-h-16 flex-row items-center gap-3 px-4 py-3 active:opacity-60"
+        className={clsx(
+          'min-h-16 px-4 py-3 active:opacity-60',
+          isNarrow ? 'items-start gap-2' : 'flex-row items-center gap-3',
+        )}
       >
         <DateTile date={shift.startsAt} />
         {/* The badge shares the title's line, which leaves the details the full width. */}
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center gap-x-1.5">
+        <View className={clsx('gap-0.5', isNarrow ? 'self-stretch' : 'flex-1')}>
+          <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
             <AppText variant="rowTitle" className="shrink grow">
               {shift.roleName}
             </AppText>

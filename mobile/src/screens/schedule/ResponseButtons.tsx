@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
-import { Button } from '../../components/Button'
+import { Button, ButtonRow } from '../../components/Button'
 import { useAcceptShift, useDeclineShift } from '../../hooks/schedule/assignments'
 import { requestConfirmation } from '../../stores/confirmationStore'
 import { showSuccessToast } from '../../utils/toasts'
@@ -65,7 +64,7 @@ export function ResponseButtons({
     return null
   }
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <ButtonRow>
       {canDecline && (
         <Button
           label={t('schedule.response.decline')}
@@ -93,6 +92,6 @@ export function ResponseButtons({
           onPress={confirmAcceptance}
         />
       )}
-    </View>
+    </ButtonRow>
   )
 }

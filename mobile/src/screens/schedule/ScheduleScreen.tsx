@@ -9,6 +9,7 @@ import { SegmentedControl } from '../../components/SegmentedControl'
 import type { EventFilter } from '../../hooks/schedule/calendar'
 import { useMembership } from '../../hooks/useMembership'
 import { formatDay } from '../../utils/wallTime'
+import { AutoFillButton } from './AutoFillButton'
 import { CalendarCard } from './CalendarCard'
 import { getToday } from './calendarDays'
 import { EventSummaryCard } from './EventSummaryCard'
@@ -42,12 +43,7 @@ export function ScheduleScreen() {
       actions={
         isLeader && (
           <>
-            <IconButton
-              icon="sparkles-outline"
-              accessibilityLabel={t('schedule.autoFill')}
-              requiresConnection
-              onPress={() => navigate('AutoFill')}
-            />
+            <AutoFillButton />
             <IconButton
               icon="add"
               variant="primary"

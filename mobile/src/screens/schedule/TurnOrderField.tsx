@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import { useState } from 'react'
 import { type FieldValues, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -10,6 +11,7 @@ import { Button } from '../../components/Button'
 import { Field, type FieldProps } from '../../components/forms/Field'
 import { IconButton } from '../../components/IconButton'
 import { OptionSheet } from '../../components/overlays/OptionSheet'
+import { MAX_FIXED_FONT_SCALE, useIsNarrow } from '../../theme/fontScale'
 import { swapItems } from './rotationOrder'
 
 interface TurnOrderFieldProps<Values extends FieldValues> extends FieldProps<Values> {
@@ -24,6 +26,7 @@ export function TurnOrderField<Values extends FieldValues>({
   teammates,
 }: TurnOrderFieldProps<Values>) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const {
     field: { ref, value, onChange },
@@ -36,14 +39,20 @@ export function TurnOrderField<Values extends FieldValues>({
   return (
     <Field label={label} error={error?.message} focusRef={ref}>
       {people.map((person, index) => (
-        <View key={person.id} className="flex-row flex-wrap items-center gap-x-2.5">
+        <View
+          key={person.id}
+          className={clsx(
+            'flex-row flex-wrap items-center gap-x-2.5',
+            index > 0 && 'border-t border-divider pt-2',
+          )}
+        >
           <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-info-fill">
-            <AppText variant="label" color="info">
+            <AppText variant="label" color="info" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
               {index + 1}
             </AppText>
           </View>
           <AppText className="min-w-24 flex-1">{person.name}</AppText>
-          <View className="-mr-2 ml-auto flex-row">
+          <View className={clsx('-mr-2 ml-auto flex-row justify-end', isNarrow && 'w-full')}>
             <IconButton
               icon="arrow-up"
               variant="plain"

@@ -1,6 +1,4 @@
-import { View } from 'react-native'
-
-import { Badge, type BadgeProps } from '../../components/Badge'
+import { Badge, type BadgeProps, BadgeRow } from '../../components/Badge'
 import { type AssignmentWarning, describeWarning } from './warnings'
 
 const WARNING_STYLES: Record<AssignmentWarning['kind'], Omit<BadgeProps, 'label'>> = {
@@ -30,10 +28,10 @@ export function WarningBadges({ warnings, otherBadges = [] }: WarningBadgesProps
     return null
   }
   return (
-    <View className="flex-row flex-wrap gap-1.5 pt-1">
+    <BadgeRow>
       {badges.map((badge, index) => (
         <Badge key={index} {...badge} />
       ))}
-    </View>
+    </BadgeRow>
   )
 }

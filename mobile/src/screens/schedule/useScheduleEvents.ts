@@ -44,7 +44,11 @@ function useEventList(filter: EventFilter, isEnabled: boolean): ScheduleEvents {
   )
   const isTruncated = filteredQuery.isPaused && sourceQuery.hasNextPage
   return {
-    listQuery: { ...filteredQuery, data, isPlaceholderData: false },
+    listQuery: {
+      ...filteredQuery,
+      data,
+      isPlaceholderData: !isFallback && filteredQuery.isPlaceholderData,
+    },
     lastCachedStart: isTruncated ? events?.at(-1)?.startsAt : undefined,
     getDayHeading: (event) => formatStartHeading(event, getToday()),
   }
