@@ -21,6 +21,8 @@ import { formatDateRange } from './dateText'
 import { MonthGrid } from './MonthGrid'
 import { summarizeEvents } from './slotText'
 
+const MIN_WIDTH_FOR_HEADER_ROW = 300
+
 interface CalendarCardProps {
   period: CalendarPeriod
   selectedDay: string
@@ -32,7 +34,7 @@ interface CalendarCardProps {
 /** The title and arrows of a month or a week, and a month's grid. */
 export function CalendarCard({ period, selectedDay, events, onSelectDay }: CalendarCardProps) {
   const { t } = useTranslation()
-  const isNarrow = useIsNarrow()
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_HEADER_ROW)
   const isMonth = period === 'month'
   const weekDays = listWeekDays(selectedDay)
   const shownDays = isMonth ? listMonthWeeks(selectedDay).flat() : weekDays

@@ -16,7 +16,7 @@ export function isInLastWeek(day: string): boolean {
 }
 
 /** `Monthly on the second Sunday` */
-export function describeFrequency(frequency: RepeatFrequency, anchorDay: string): string {
+function describeFrequency(frequency: RepeatFrequency, anchorDay: string): string {
   return t(`schedule.repeat.${frequency}`, {
     weekday: formatWallTime(anchorDay, 'EEEE'),
     dayOfMonth: formatWallTime(anchorDay, 'do'),
