@@ -5,7 +5,7 @@ test('an admin defines and grants an accolade, and its holder sees it', async ({
   const admin = await signInAs('dana', EMPTY_CHURCH)
   const member = await signInAs('maria')
   await member.tap('More', /Maria Bell/)
-  await member.expectText(/You have no accolades yet/)
+  await member.expectText('No accolades yet')
 
   await admin.tap('More', /^Members/, /Maria Bell/, 'Grant an accolade', 'Add accolade')
   await admin.type('Name', 'First aid')
@@ -32,7 +32,7 @@ test('an expired accolade is renewed and then revoked', async ({ signInAs }) => 
   await admin.tap(/^CPR Earned/, 'Revoke')
   await admin.expectText('Revoke CPR?')
   await admin.tap('Revoke')
-  await admin.expectText('No accolades yet.')
+  await admin.expectText('No accolades yet')
 })
 
 test('a new validity period asks first, and changes each expiry', async ({ signInAs }) => {

@@ -53,7 +53,7 @@ test('members while loading and after a failure', async ({ signInAs }) => {
   const requestRelease = new Promise<void>((resolve) => (releaseRequest = resolve))
   await phone.page.route('**/members?*', async (route) => {
     await requestRelease
-    await route.fulfill({ status: 500 })
+    await route.fulfill({ status: 500, json: { code: 'internal_error' } })
   })
   await phone.tap('More', /^Members/)
   await captureScreen(phone, 'members-loading')

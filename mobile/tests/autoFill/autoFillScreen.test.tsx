@@ -11,6 +11,10 @@ import { buildProposal, buildShift } from './proposals'
 
 const PROPOSE_PATH = matchPath('/auto-fill/propose')
 
+// FlashList's timers then fire only inside `act`.
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.useRealTimers())
+
 async function pressButton(name: string): Promise<void> {
   const button = await screen.findByRole('button', { name })
   await act(async () => void fireEvent.press(button))

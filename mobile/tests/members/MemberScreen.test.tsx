@@ -39,6 +39,7 @@ async function renderAsAdmin(
   fakeServer.onGet(matchPath('/members/omar')).reply(200, member)
   const services = await signIn(await launchServices(), buildAccount('admin'))
   renderScreen(services, Screen, { memberId: member.id })
+  await screen.findByText(CAMPUS.name)
 }
 
 test('tapping the phone number opens the dialer', async () => {

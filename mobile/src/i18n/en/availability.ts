@@ -9,7 +9,8 @@ export const availability = {
   away: {
     title: 'Away dates',
     add: 'Add away dates',
-    empty: 'Going on a trip? Add the dates, and your leaders will plan around them.',
+    emptyTitle: 'No away dates',
+    emptyMessage: 'Going on a trip? Add the dates, and your leaders will plan around them.',
     explanation:
       'Auto-fill and rotations skip you on these dates, and leaders see that you’re away. Shifts you already have stay yours.',
     dayCount_one: '1 day',

@@ -62,7 +62,7 @@ export const schedule = {
   },
   eventForm: {
     title: 'Title',
-    titlePlaceholder: 'Morning service',
+    titlePlaceholder: 'Such as Morning service',
     type: 'Type',
     startsAt: 'Starts',
     endsAt: 'Ends',
@@ -113,7 +113,7 @@ export const schedule = {
     },
     removed: 'Shift removed',
     roleName: 'Role',
-    roleNamePlaceholder: 'Front doors',
+    roleNamePlaceholder: 'Such as Front doors',
     slotCount: 'People needed',
     accolades: 'Required accolades',
     accoladesHint: 'You’re warned before assigning someone who lacks one.',

@@ -5,7 +5,6 @@ import { Badge, BadgeRow } from '../../components/Badge'
 import { RowGroup } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
 import { ListRow } from '../../components/ListRow'
-import { EmptyCard } from '../../components/states/EmptyView'
 import { formatDate } from '../../utils/wallTime'
 import { describeExpiry, STATUS_STYLES } from './wording'
 
@@ -17,9 +16,6 @@ interface HeldAccoladeListProps {
 
 export function HeldAccoladeList({ accolades, emptyMessage, onSelect }: HeldAccoladeListProps) {
   const { t } = useTranslation()
-  if (accolades.length === 0) {
-    return <EmptyCard message={emptyMessage} />
-  }
   return (
     <RowGroup>
       {accolades.map((accolade) => (
@@ -35,6 +31,13 @@ export function HeldAccoladeList({ accolades, emptyMessage, onSelect }: HeldAcco
           </BadgeRow>
         </ListRow>
       ))}
+      {accolades.length === 0 && (
+        <ListRow
+          leading={<IconTile icon="ribbon-outline" tone="neutral" />}
+          title={t('accolades.emptyTitle')}
+          subtitle={emptyMessage}
+        />
+      )}
     </RowGroup>
   )
 }

@@ -6,7 +6,6 @@ import { IconTile } from '../../components/IconTile'
 import { DetailScaffold } from '../../components/layouts/DetailScaffold'
 import { ListRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
-import { EmptyCard } from '../../components/states/EmptyView'
 import { useAvailability } from '../../hooks/availability'
 import type { ScreenProps } from '../../navigation/types'
 import { UnavailabilityCard } from './UnavailabilityCard'
@@ -19,7 +18,15 @@ export function AvailabilityScreen({ navigation }: ScreenProps<'Availability'>) 
       {({ unavailabilities, weeks, monthlyMaximum }) => (
         <>
           <Section title={t('availability.away.title')}>
-            {unavailabilities.length === 0 && <EmptyCard message={t('availability.away.empty')} />}
+            {unavailabilities.length === 0 && (
+              <RowGroup>
+                <ListRow
+                  leading={<IconTile icon="airplane-outline" tone="neutral" />}
+                  title={t('availability.away.emptyTitle')}
+                  subtitle={t('availability.away.emptyMessage')}
+                />
+              </RowGroup>
+            )}
             {unavailabilities.map((unavailability) => (
               <UnavailabilityCard key={unavailability.id} unavailability={unavailability} />
             ))}

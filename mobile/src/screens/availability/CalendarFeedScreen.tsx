@@ -78,11 +78,7 @@ function ActiveFeed({ url }: { url: string }) {
           {t('availability.feed.onTitle')}
         </AppText>
         <AppText color="secondary">{t('availability.feed.onMessage')}</AppText>
-        <Button
-          label={t('availability.feed.subscribe')}
-          icon="calendar"
-          onPress={openCalendarApp}
-        />
+        <Button label={t('availability.feed.subscribe')} onPress={openCalendarApp} />
         {hasSubscribeFailed && (
           <Notice tone="warning" message={t('availability.feed.noCalendarApp')} />
         )}

@@ -37,15 +37,18 @@ export function ScopeSheet({ scopes, onAnswer, ...request }: ScopeSheetProps) {
       title={request.title}
       onClose={() => onAnswer(null)}
       footer={
-        <Button
-          label={request.confirmLabel}
-          variant={request.isDestructive ? 'danger' : 'primary'}
-          requiresConnection
-          onPress={() => onAnswer(selectedScope)}
-        />
+        <>
+          {consequence ? <Notice tone="warning" message={consequence} /> : null}
+          <Button
+            label={request.confirmLabel}
+            variant={request.isDestructive ? 'danger' : 'primary'}
+            requiresConnection
+            onPress={() => onAnswer(selectedScope)}
+          />
+        </>
       }
     >
-      <View role="radiogroup" aria-label={request.title} className="-mx-3">
+      <View role="radiogroup" aria-label={request.title} className="-mx-4">
         {scopes.map((scope) => (
           <OptionRow
             key={scope}
@@ -61,7 +64,6 @@ export function ScopeSheet({ scopes, onAnswer, ...request }: ScopeSheetProps) {
           />
         ))}
       </View>
-      {consequence ? <Notice tone="warning" message={consequence} /> : null}
     </Sheet>
   )
 }

@@ -50,7 +50,7 @@ export function ShiftCard({ event, shift }: ShiftCardProps) {
     <Card isFlush>
       <View className="flex-row items-center py-3 pl-4 pr-3">
         <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center gap-x-2">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <AppText role="heading" variant="section" className="shrink">
               {shift.roleName}
             </AppText>
