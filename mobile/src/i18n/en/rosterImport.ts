@@ -54,6 +54,8 @@ export const rosterImport = {
     unknown_campus: 'You have no campus called “{{value}}”.',
     inactive: 'Marked “{{value}}”, so they won’t be invited.',
     invalid_date: '{{accoladeName}}: “{{value}}” isn’t a date.',
+    ambiguous_year:
+      '{{accoladeName}}: “{{value}}” could start with the day or the year. Write the year with four digits.',
     granted_in_future: '{{accoladeName}}: the date earned, {{value}}, is in the future.',
     expires_before_granted: '{{accoladeName}}: it expires, {{value}}, before it was earned.',
   },
