@@ -19,7 +19,7 @@ export const emergencies = {
   raise: {
     type: 'What’s happening?',
     location: 'Where? (optional)',
-    locationExample: 'Lobby, nursery, parking lot…',
+    locationExample: 'Lobby, nursery…',
     drill: 'This is a drill',
     drillHint: 'Everyone is alerted as usual, and told that it is a drill.',
     chooseType: 'Choose what’s happening',

@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native'
 import { AppText } from '../../components/AppText'
 import { Icon, type IconName } from '../../components/Icon'
 import { RemoteImage } from '../../components/RemoteImage'
+import { useIsNarrow } from '../../theme/fontScale'
 import { openWebLink, splitLinks } from '../../utils/webLinks'
 
 export interface BubblePhoto {
@@ -39,11 +40,12 @@ function getAspectRatio({ width, height }: BubblePhoto): number {
 /** Its background is the button for its actions, so links and the photo are not nested in it. */
 export function Bubble({ isOwn, senderName, body, photo, onOpenActions, ...props }: BubbleProps) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const parts = splitLinks(body)
   const hasLinks = parts.some(({ url }) => url)
   const statusColor = isOwn ? 'white' : 'secondary'
   return (
-    <View className={clsx('max-w-[80%] shrink gap-0.5 px-3.5 pb-2 pt-2.5', photo && 'w-64')}>
+    <View className={clsx('shrink gap-0.5 px-3.5 pb-2 pt-2.5', isNarrow ? 'max-w-[90%]' : 'max-w-[80%]', photo && 'w-64')}>
       <Pressable
         role="button"
         aria-label={props.accessibilityLabel}
@@ -57,7 +59,7 @@ export function Bubble({ isOwn, senderName, body, photo, onOpenActions, ...props
         )}
       />
       {senderName && (
-        <View aria-hidden style={styles.untouchable}>
+        <View aria-hidden style={styles.ignoresTouches}>
           <AppText variant="label" color="link">
             {senderName}
           </AppText>
@@ -81,7 +83,7 @@ export function Bubble({ isOwn, senderName, body, photo, onOpenActions, ...props
         </Pressable>
       )}
       {body !== '' && (
-        <View aria-hidden={!hasLinks} style={hasLinks ? undefined : styles.untouchable}>
+        <View aria-hidden={!hasLinks} style={hasLinks ? undefined : styles.ignoresTouches}>
           <AppText
             color={isOwn ? 'white' : 'default'}
             onLongPress={hasLinks ? onOpenActions : undefined}
@@ -108,7 +110,7 @@ export function Bubble({ isOwn, senderName, body, photo, onOpenActions, ...props
       <View
         aria-hidden
         className="flex-row items-center justify-end gap-1"
-        style={styles.untouchable}
+        style={styles.ignoresTouches}
       >
         {props.statusIcon && <Icon name={props.statusIcon} size={14} color={statusColor} />}
         <AppText variant="caption" color={statusColor} className="shrink">
@@ -119,4 +121,4 @@ export function Bubble({ isOwn, senderName, body, photo, onOpenActions, ...props
   )
 }
 
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } })
+const styles = StyleSheet.create({ ignoresTouches: { pointerEvents: 'none' } })

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native'
+import { clsx } from 'clsx'
 import { t } from 'i18next'
 import { Pressable, View } from 'react-native'
 
 import type { ChannelRead } from '../../api/generated/types.gen'
 import { AppText } from '../../components/AppText'
-import { Badge } from '../../components/Badge'
+import { Badge, BadgeRow } from '../../components/Badge'
 import { CountBadge } from '../../components/CountBadge'
 import { Icon } from '../../components/Icon'
 import type { PendingEntry } from '../../hooks/chat/messages'
 import { useMembership } from '../../hooks/useMembership'
+import { useIsNarrow } from '../../theme/fontScale'
 import { getFirstName } from '../../utils/text'
 import { ChannelIcon } from './ChannelIcon'
 import { formatActivityTime } from './chatTime'
@@ -36,6 +38,7 @@ function describeLastMessage({ kind, lastMessage }: ChannelRead, memberId: strin
 
 export function ChannelRow({ channel, unsentStatus }: ChannelRowProps) {
   const { navigate } = useNavigation()
+  const isNarrow = useIsNarrow()
   const { name, unreadCount, isMuted, lastMessage } = channel
   const preview = describeLastMessage(channel, useMembership().id)
   const time = lastMessage && formatActivityTime(lastMessage.sentAt)
@@ -49,23 +52,36 @@ export function ChannelRow({ channel, unsentStatus }: ChannelRowProps) {
     preview,
     time,
   ]
+  const timeText = (
+    <AppText variant="caption" className="ml-auto shrink-0">
+      {time}
+    </AppText>
+  )
+  const unreadBadge =
+    isUnread && (isMuted ? <Badge label={String(unreadCount)} /> : <CountBadge count={unreadCount} />)
+
   return (
     <Pressable
       role="button"
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigate('Conversation', { channelId: channel.id })}
-      className="min-h-16 flex-row items-center gap-3 px-4 py-3 active:opacity-60"
+      className={clsx(
+        'min-h-16 px-4 py-3 active:opacity-60',
+        isNarrow ? 'gap-2' : 'flex-row items-center gap-3',
+      )}
     >
-      <ChannelIcon channel={channel} />
-      <View className="flex-1 gap-0.5">
+      <View className="flex-row items-center gap-2">
+        <ChannelIcon channel={channel} />
+        {isNarrow && timeText}
+        {isNarrow && unreadBadge}
+      </View>
+      <View className={clsx('gap-0.5', !isNarrow && 'flex-1')}>
         <View className="flex-row items-center gap-1.5">
           <AppText variant="rowTitle" numberOfLines={2} className="shrink">
             {name}
           </AppText>
           {isMuted && <Icon name="notifications-off" size={15} color="secondary" />}
-          <AppText variant="caption" maxFontSizeMultiplier={1.4} className="ml-auto">
-            {time}
-          </AppText>
+          {!isNarrow && timeText}
         </View>
         <View className="flex-row items-center gap-2">
           <AppText
@@ -76,13 +92,12 @@ export function ChannelRow({ channel, unsentStatus }: ChannelRowProps) {
           >
             {preview}
           </AppText>
-          {isUnread &&
-            (isMuted ? <Badge label={String(unreadCount)} /> : <CountBadge count={unreadCount} />)}
+          {!isNarrow && unreadBadge}
         </View>
         {unsentLabel && (
-          <View className="items-start pt-1">
+          <BadgeRow>
             <Badge label={unsentLabel} tone={unsentStatus === 'failed' ? 'danger' : 'warning'} />
-          </View>
+          </BadgeRow>
         )}
       </View>
     </Pressable>

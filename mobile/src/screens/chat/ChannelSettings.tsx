@@ -18,6 +18,7 @@ import {
 import { useMembership } from '../../hooks/useMembership'
 import { requestConfirmation } from '../../stores/confirmationStore'
 import { useIsOnline } from '../../stores/connectivityStore'
+import { useIsNarrow } from '../../theme/fontScale'
 import { ChannelIcon } from './ChannelIcon'
 import { ChannelPeopleSheet } from './ChannelPeopleSheet'
 
@@ -31,6 +32,7 @@ export function ChannelSettings({ channel, members }: ChannelSettingsProps) {
   const navigation = useNavigation()
   const membership = useMembership()
   const isOnline = useIsOnline()
+  const isNarrow = useIsNarrow()
   const setMute = useSetChannelMute()
   const addMembers = useAddChannelMembers()
   const removeMember = useRemoveChannelMember()
@@ -60,9 +62,9 @@ export function ChannelSettings({ channel, members }: ChannelSettingsProps) {
 
   return (
     <>
-      <Card className="flex-row items-center gap-4">
+      <Card className={isNarrow ? 'gap-2' : 'flex-row items-center gap-4'}>
         <ChannelIcon channel={channel} size={60} />
-        <View className="flex-1 gap-1">
+        <View className="shrink gap-1">
           <AppText variant="title">{channel.name}</AppText>
           <AppText variant="secondary">{t(`chat.audiences.${channel.kind}`)}</AppText>
         </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView } from 'react-native'
 
 import type { ChannelRead } from '../../api/generated/types.gen'
 import { IconButton } from '../../components/IconButton'
@@ -86,7 +86,7 @@ function ConversationView({ channel }: { channel: ChannelRead }) {
           handlers={handlers}
         />
       ) : (
-        <View className="flex-1 overflow-hidden p-4">
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-4">
           <QueryView query={query}>
             {() => (
               <EmptyView
@@ -96,7 +96,7 @@ function ConversationView({ channel }: { channel: ChannelRead }) {
               />
             )}
           </QueryView>
-        </View>
+        </ScrollView>
       )}
       {overlays}
     </ScreenFrame>

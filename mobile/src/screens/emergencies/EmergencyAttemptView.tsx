@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { isTransientError } from '../../api/errors'
 import { AppText } from '../../components/AppText'
@@ -37,6 +38,16 @@ export function EmergencyAttemptView({ attempt, onRetry }: EmergencyAttemptViewP
     <ScrollScaffold
       title={t('emergencies.getHelp')}
       offlineMessage={t('emergencies.raise.offline')}
+ footer={<View className="flex-row flex-wrap gap-2">
+        <CallEmergencyNumberButton isDrill={content.isDrill} />
+        <Button
+          label={t(isSending ? 'emergencies.raise.sending' : 'common.retry')}
+          icon="refresh"
+          isBusy={isSending}
+          className="grow"
+onPress={onRetry}
+        />
+</View>}
     >
       <EmptyView
         icon={isSending ? 'radio' : 'warning'}
@@ -44,19 +55,12 @@ export function EmergencyAttemptView({ attempt, onRetry }: EmergencyAttemptViewP
         title={title}
         message={t(`emergencies.raise.${isSending ? 'sendingMessage' : 'unconfirmedMessage'}`)}
       >
-        <AppText variant="rowTitle" className="pb-2 text-center">
+        <AppText variant="rowTitle" className="text-center">
           {describeContent(content, getCampusNames([content.campusId]))}
         </AppText>
         {error !== undefined && !isTransientError(error) && (
           <Notice tone="danger" message={describeError(error)} />
         )}
-        <CallEmergencyNumberButton isDrill={content.isDrill} />
-        <Button
-          label={t(isSending ? 'emergencies.raise.sending' : 'common.retry')}
-          icon="refresh"
-          isBusy={isSending}
-          onPress={onRetry}
-        />
       </EmptyView>
       <ActiveEmergencyList />
     </ScrollScaffold>

@@ -12,14 +12,18 @@ import { Icon } from '../../components/Icon'
 import { IconButton } from '../../components/IconButton'
 import { useElapsedSeconds } from '../../hooks/emergencies/useElapsedSeconds'
 import { describeHeadline, describeStatus } from '../../services/emergencies/wording'
+import { MAX_FIXED_FONT_SCALE } from '../../theme/fontScale'
 import { joinDetails } from '../../utils/text'
 import { formatDateTime, formatTime } from '../../utils/wallTime'
-import { EMERGENCY_ICONS, formatDuration } from './presentation'
+import { describeLocation, EMERGENCY_ICONS, formatDuration } from './presentation'
 
-// The header does not scroll, so large text must leave room for the buttons under it.
-const MAX_FONT_SCALE = 1.4
+interface EmergencyHeaderProps {
+  emergency: EmergencyRead
+  /** Adds the location and the sender under the title. */
+  showsDetails: boolean
+}
 
-export function EmergencyHeader({ emergency }: { emergency: EmergencyRead }) {
+export function EmergencyHeader({ emergency, showsDetails }: EmergencyHeaderProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const isFocused = useIsFocused()
@@ -28,13 +32,14 @@ export function EmergencyHeader({ emergency }: { emergency: EmergencyRead }) {
   const { endedAt } = emergency
   const textProps = {
     color: endedAt ? 'success' : 'white',
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE,
   } as const
 
   return (
     <View
       className={clsx(
-        'overflow-hidden rounded-b-sheet px-5 pb-5',
+        'overflow-hidden rounded-b-sheet px-5',
+ showsDetails ? 'pb-5' : 'pb-3',
         endedAt ? 'bg-success-fill' : 'bg-alarm',
       )}
       style={{ paddingTop: insets.top + 10 }}
@@ -62,15 +67,15 @@ export function EmergencyHeader({ emergency }: { emergency: EmergencyRead }) {
       <AppText role="heading" variant="screenTitle" {...textProps}>
         {endedAt ? describeHeadline(emergency) : t(`emergencies.types.${emergency.type}`)}
       </AppText>
-      <AppText variant="button" className="py-0.5" {...textProps}>
-        {joinDetails(emergency.location, emergency.campusName)}
+{showsDetails && (<>      <AppText variant="button" className="py-0.5" {...textProps}>
+        {describeLocation(emergency)}
       </AppText>
       <AppText variant="secondary" {...textProps}>
         {t('emergencies.raisedBy', {
           name: emergency.raisedBy.name,
           time: formatTime(emergency.raisedAt),
         })}
-      </AppText>
+      </AppText></>)}
     </View>
   )
 }

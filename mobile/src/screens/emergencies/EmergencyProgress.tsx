@@ -9,6 +9,7 @@ import { useElapsedSeconds } from '../../hooks/emergencies/useElapsedSeconds'
 import { useUrgentAnnouncement } from '../../hooks/emergencies/useUrgentAnnouncement'
 import { useMembership } from '../../hooks/useMembership'
 import { listResponders } from '../../services/emergencies/recipients'
+import { useIsNarrow } from '../../theme/fontScale'
 
 const UNSEEN_TIMEOUT_SECONDS = 15
 
@@ -47,11 +48,12 @@ export function EmergencyProgress({ emergency }: { emergency: EmergencyRead }) {
 }
 
 function RadioAdvice({ message }: { message: string }) {
+  const isNarrow = useIsNarrow()
   useUrgentAnnouncement(message)
 
   return (
     <View role="alert" className="flex-row items-center gap-3 rounded-card bg-warning-fill p-4">
-      <Icon name="warning" size={28} color="warning" />
+      {!isNarrow && <Icon name="warning" size={28} color="warning" />}
       <AppText variant="section" color="warning" className="flex-1">
         {message}
       </AppText>

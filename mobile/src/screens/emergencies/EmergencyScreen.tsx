@@ -10,12 +10,14 @@ import { Notice } from '../../components/Notice'
 import { useEmergency } from '../../hooks/emergencies/queries'
 import { useMarkEmergencySeen } from '../../hooks/emergencies/useMarkEmergencySeen'
 import type { ScreenProps } from '../../navigation/types'
+import { useIsNarrow } from '../../theme/fontScale'
 import { ActiveEmergencyList } from './ActiveEmergencyList'
 import { CallEmergencyNumberButton } from './CallEmergencyNumberButton'
-import { EmergencyFooter } from './EmergencyFooter'
+import { EmergencyActions } from './EmergencyActions'
 import { EmergencyHeader } from './EmergencyHeader'
 import { EmergencyProgress } from './EmergencyProgress'
 import { EmergencyTimeline, LatestUpdate } from './EmergencyTimeline'
+import { describeLocation } from './presentation'
 import { ProtocolButton } from './ProtocolButton'
 import { RecipientList } from './RecipientList'
 import { ResponseButtons } from './ResponseButtons'
@@ -29,18 +31,27 @@ export function EmergencyScreen({ route }: ScreenProps<'Emergency'>) {
   )
 }
 
+/** With large text, the fixed bars hold only the type and the call button, and the rest scrolls. */
 function EmergencyView({ emergency }: { emergency: EmergencyRead }) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   useMarkEmergencySeen(emergency)
   const isActive = emergency.status === 'active'
+  const callButton = <CallEmergencyNumberButton isDrill={emergency.isDrill} />
+  const actions = <EmergencyActions emergency={emergency} />
 
   return (
     <ScrollScaffold
       title={t('emergencies.header')}
-      appBar={<EmergencyHeader emergency={emergency} />}
+      appBar={<EmergencyHeader emergency={emergency} showsDetails={!isNarrow} />}
       offlineMessage={isActive ? t('emergencies.offline') : undefined}
-      footer={<EmergencyFooter emergency={emergency} />}
+      footer={isActive && isNarrow ? callButton : actions}
     >
+      {isNarrow && (
+        <AppText variant="rowTitle" className="px-1">
+          {describeLocation(emergency)}
+        </AppText>
+      )}
       <ActiveEmergencyList excludedId={emergency.id} />
       {isActive ? (
         <>
@@ -48,17 +59,18 @@ function EmergencyView({ emergency }: { emergency: EmergencyRead }) {
           {emergency.canRespond && <ResponseButtons emergency={emergency} />}
           <EmergencyProgress emergency={emergency} />
           <LatestUpdate timeline={emergency.timeline} />
-          <View className="flex-row flex-wrap gap-3">
-            <CallEmergencyNumberButton isDrill={emergency.isDrill} />
-            <ProtocolButton />
-          </View>
-          <Card className="gap-0.5">
-            <AppText variant="secondary">{t('emergencies.dispatcher')}</AppText>
-            <AppText variant="rowTitle" selectable>
-              {emergency.campusAddress || emergency.campusName}
-            </AppText>
-            <AppText variant="secondary">{t('emergencies.disclaimer')}</AppText>
-          </Card>
+          {isNarrow ? (
+            <>
+              <ProtocolButton />
+              {actions}
+            </>
+          ) : (
+            <View className="flex-row flex-wrap gap-3">
+              {callButton}
+              <ProtocolButton />
+            </View>
+          )}
+          <DispatcherCard emergency={emergency} />
           <RecipientList emergency={emergency} />
           <EmergencyTimeline timeline={emergency.timeline} />
         </>
@@ -69,5 +81,18 @@ function EmergencyView({ emergency }: { emergency: EmergencyRead }) {
         </>
       )}
     </ScrollScaffold>
+  )
+}
+
+function DispatcherCard({ emergency }: { emergency: EmergencyRead }) {
+  const { t } = useTranslation()
+  return (
+    <Card className="gap-0.5">
+      <AppText variant="secondary">{t('emergencies.dispatcher')}</AppText>
+      <AppText variant="rowTitle" selectable>
+        {emergency.campusAddress || emergency.campusName}
+      </AppText>
+      <AppText variant="secondary">{t('emergencies.disclaimer')}</AppText>
+    </Card>
   )
 }

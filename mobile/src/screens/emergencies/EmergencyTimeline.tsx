@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -5,6 +6,7 @@ import type { EmergencyTimelineEntryRead } from '../../api/generated/types.gen'
 import { AppText } from '../../components/AppText'
 import { Card } from '../../components/Card'
 import { Section } from '../../components/Section'
+import { useIsNarrow } from '../../theme/fontScale'
 import { formatTime } from '../../utils/wallTime'
 
 interface TimelineProps {
@@ -13,15 +15,16 @@ interface TimelineProps {
 
 export function EmergencyTimeline({ timeline }: TimelineProps) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   return (
     <Section title={t('emergencies.timeline')}>
       <Card className="gap-3">
         {timeline.map(({ id, kind, author, body, createdAt }) => (
-          <View key={id} className="flex-row gap-3">
-            <AppText variant="secondary" className="min-w-[68px] pt-0.5">
+          <View key={id} accessible className={clsx(!isNarrow && 'flex-row gap-3')}>
+            <AppText variant="secondary" className="min-w-[68px] shrink-0 pt-0.5">
               {formatTime(createdAt)}
             </AppText>
-            <AppText className="flex-1">
+            <AppText className="shrink">
               {t(`emergencies.timelineEntries.${kind}`, { name: author?.name, body })}
             </AppText>
           </View>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -17,6 +18,7 @@ import { useDefaultCampusId } from '../../hooks/emergencies/useDefaultCampusId'
 import type { EmergencyContent } from '../../hooks/emergencies/useRaiseEmergency'
 import { useMembership } from '../../hooks/useMembership'
 import { requestConfirmation } from '../../stores/confirmationStore'
+import { useIsNarrow } from '../../theme/fontScale'
 import { ActiveEmergencyList } from './ActiveEmergencyList'
 import { CallEmergencyNumberButton } from './CallEmergencyNumberButton'
 import { EmergencyTypePicker } from './EmergencyTypePicker'
@@ -29,6 +31,7 @@ const MAX_LOCATION_LENGTH = 120
 export function RaiseEmergencyForm({ onSend }: { onSend: (content: EmergencyContent) => void }) {
   const { t } = useTranslation()
   const { isLeader } = useMembership()
+  const isNarrow = useIsNarrow()
   const getCampusNames = useCampusNames()
   const defaultCampusId = useDefaultCampusId()
   const campusOptions = useCampusOptions([defaultCampusId])
@@ -56,19 +59,8 @@ export function RaiseEmergencyForm({ onSend }: { onSend: (content: EmergencyCont
   }
 
   const holdLabel = t(isDrill ? 'emergencies.raise.holdDrill' : 'emergencies.raise.hold')
-  return (
-    <ScrollScaffold
-      title={t('emergencies.getHelp')}
-      offlineMessage={t('emergencies.raise.offline')}
-      footer={
-        <View className="-mb-2">
-          <HoldButton
-            label={type ? holdLabel : t('emergencies.raise.chooseType')}
-            gradient={isDrill ? 'hero' : 'alarm'}
-            isDisabled={!content}
-            onHoldComplete={() => content && onSend(content)}
-            onAccessibilityActivate={confirmAndSend}
-          />
+  // With large text it scrolls, so that the footer leaves room for the form and the keyboard.
+  const confirmButton = (
           <Button
             label={t('emergencies.raise.withoutHolding')}
             variant="link"
@@ -76,6 +68,21 @@ export function RaiseEmergencyForm({ onSend }: { onSend: (content: EmergencyCont
             isDisabled={!content}
             onPress={confirmAndSend}
           />
+)
+  return (
+    <ScrollScaffold
+      title={t('emergencies.getHelp')}
+      offlineMessage={t('emergencies.raise.offline')}
+      footer={
+        <View className={clsx(!isNarrow && '-mb-2')}>
+          <HoldButton
+            label={type ? holdLabel : t('emergencies.raise.chooseType')}
+            gradient={isDrill ? 'hero' : 'alarm'}
+            isDisabled={!content}
+            onHoldComplete={() => content && onSend(content)}
+            onAccessibilityActivate={confirmAndSend}
+          />
+{!isNarrow && confirmButton}
         </View>
       }
     >
@@ -114,6 +121,7 @@ export function RaiseEmergencyForm({ onSend }: { onSend: (content: EmergencyCont
           )}
         </Field>
       </Card>
+      {isNarrow && confirmButton}
       <CallEmergencyNumberButton isDrill={isDrill} />
       <AppText variant="secondary" className="px-1 text-center">
         {t('emergencies.disclaimer')}

@@ -1,6 +1,6 @@
 import { t } from 'i18next'
 
-import type { EmergencyType } from '../../api/generated/types.gen'
+import type { EmergencyRead, EmergencyType } from '../../api/generated/types.gen'
 import type { IconName } from '../../components/Icon'
 import type { EmergencyContent } from '../../hooks/emergencies/useRaiseEmergency'
 import { joinDetails } from '../../utils/text'
@@ -20,6 +20,11 @@ export function formatDuration(totalSeconds: number): string {
   const minutes = Math.floor(totalSeconds / 60) % 60
   const seconds = padNumber(totalSeconds % 60)
   return hours > 0 ? `${hours}:${padNumber(minutes)}:${seconds}` : `${minutes}:${seconds}`
+}
+
+/** `Lobby steps · Main Campus` */
+export function describeLocation({ location, campusName }: EmergencyRead): string {
+  return joinDetails(location, campusName)
 }
 
 /** `Drill · Medical · Lobby steps · Main Campus` */

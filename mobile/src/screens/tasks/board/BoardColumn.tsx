@@ -45,7 +45,7 @@ export function BoardColumn({ column, columnIndex, drag, viewport, ...props }: B
         role="button"
         aria-label={t('tasks.columnLabel', { status: title, count: column.totalCount })}
         onPress={() => viewport.showColumn(columnIndex)}
-        className="min-h-12 flex-row items-center gap-2 px-3 pt-1 active:opacity-60"
+        className="min-h-12 flex-row items-center gap-2 px-3 pb-1 pt-2 active:opacity-60"
       >
         <AppText variant="section" numberOfLines={1} className="shrink">
           {title}

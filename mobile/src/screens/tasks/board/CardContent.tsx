@@ -21,10 +21,10 @@ export function CardContent({ task }: { task: TaskRead }) {
       <AppText variant="rowTitle" numberOfLines={3}>
         {task.title}
       </AppText>
-      {subtitle !== '' && <AppText variant="secondary">{subtitle}</AppText>}
+      {subtitle !== '' && <AppText variant="secondary" numberOfLines={2}>{subtitle}</AppText>}
       {(dueBadge || hasChecklist || task.assignee) && (
-        <View className="-mb-1 flex-row items-center gap-2 pt-1.5">
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="-mb-1 flex-row items-end gap-2 pt-1.5">
+          <View className="min-h-[30px] flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
             {dueBadge && <Badge {...dueBadge} />}
             {hasChecklist && (
               <AppText variant="secondary">

@@ -9,7 +9,8 @@ import { useEndEmergency } from '../../hooks/emergencies/mutations'
 import { useStartDraft } from '../../hooks/incidents/useStartDraft'
 import { EmergencyUpdateSheet } from './EmergencyUpdateSheet'
 
-export function EmergencyFooter({ emergency }: { emergency: EmergencyRead }) {
+/** Updates or ends an active emergency, and starts the report of an ended one. */
+export function EmergencyActions({ emergency }: { emergency: EmergencyRead }) {
   const { t } = useTranslation()
   const startDraft = useStartDraft()
   const endEmergency = useEndEmergency()
