@@ -19,7 +19,7 @@ test('staffing rows open the event and the member', async ({ signInAs }) => {
 test('an overdue check opens its task', async ({ signInAs }) => {
   const omar = await signInAs('omar', { withContent: false })
   await omar.tap('More', /^Readiness/)
-  await omar.expectText('You’re ready')
+  await omar.expectText('Nothing is scheduled')
 
   await requestJson(omar, 'POST', '/tasks', {
     id: randomUUID(),

@@ -40,7 +40,7 @@ test('acceptance 10: a finished weekly task is due again a week later', async ({
 
   await expect(findCard(phone, 'Done', 'Test radios')).toBeAttached()
   await findCard(phone, 'To-Do', 'Test radios').click()
-  await phone.expectText('Mon, Mar 13, 2090, 7:30 PM')
+  await phone.expectText('Due Mon, Mar 13, 2090, 7:30 PM')
 })
 
 test('a card dragged to another column moves there for everyone', async ({ signInAs }) => {

@@ -7,6 +7,10 @@ test('chat', async ({ signInAs }) => {
   await phone.expectText('North Campus')
   await captureScreen(phone, 'chat-channels')
 
+  await phone.type('Find a chat', 'choir')
+  await captureScreen(phone, 'chat-no-results')
+  await phone.type('Find a chat', '')
+
   await phone.tap(/^Main Campus,/)
   await phone.expectText('New')
   await phone.setConnected(false)
@@ -20,7 +24,10 @@ test('chat', async ({ signInAs }) => {
   await phone.tap(/^Lena Park: Ice/)
   await captureScreen(phone, 'chat-message-actions')
 
-  await phone.tap('Close', 'Back', /^Grace Fellowship,/, 'Send a photo')
+  await phone.tap(/^Remove/)
+  await captureScreen(phone, 'chat-remove-message')
+
+  await phone.tap('Cancel', 'Back', /^Grace Fellowship,/, 'Send a photo')
   await phone.pickFiles('Choose from library', SAMPLE_PHOTO_PATH)
   await expect(phone.findControl(/^You: Photo, sent/)).toBeVisible()
   await phone.type('Message', 'This is the new sign for the team room door')
@@ -33,7 +40,10 @@ test('chat', async ({ signInAs }) => {
   await phone.tap('Add people', /^Lena Park/)
   await captureScreen(phone, 'chat-add-people')
 
-  await phone.tap('Close', 'Back', 'Back', 'New chat', /^New channel/)
+  await phone.tap('Close', 'Rename channel')
+  await captureScreen(phone, 'chat-rename')
+
+  await phone.tap('Back', 'Back', 'Back', 'New chat', /^New channel/)
   await captureScreen(phone, 'chat-new-channel')
 
   await phone.tap('Back', 'New chat', /^New message/)

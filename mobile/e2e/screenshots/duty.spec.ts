@@ -9,4 +9,14 @@ test('duty', async ({ signInAs }) => {
   await phone.tap('Check in', 'See who’s on duty')
   await phone.expectText(/^Checked in \(/)
   await captureScreen(phone, 'duty-roster')
+
+  await phone.tap(/^Omar Reyes/)
+  await captureScreen(phone, 'duty-actions')
+})
+
+test('an empty roster', async ({ signInAs }) => {
+  const phone = await signInAs('omar', { withContent: false })
+  await phone.tap(/^On duty now/)
+  await phone.expectText('Nobody is on duty')
+  await captureScreen(phone, 'duty-empty')
 })

@@ -12,6 +12,9 @@ test('emergency', async ({ signInAs }) => {
   await maria.tap('Medical')
   await maria.type('Where? (optional)', 'Lobby steps')
   await captureScreen(maria, 'emergency-raise')
+  await maria.tap('Send without holding')
+  await captureScreen(maria, 'emergency-confirm')
+  await maria.tap('Cancel')
 
   await maria.setConnected(false)
   await holdToSend(maria)
@@ -47,4 +50,8 @@ test('emergency', async ({ signInAs }) => {
   await raiseEmergency(omar, { type: 'missing_child', isDrill: true })
   await omar.tap(/^Drill · Help needed/)
   await captureScreen(omar, 'emergency-drill')
+
+  await omar.setConnected(false)
+  await omar.expectText(/^No signal/)
+  await captureScreen(omar, 'emergency-offline')
 })

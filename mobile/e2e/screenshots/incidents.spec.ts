@@ -8,6 +8,11 @@ test('reviewing reports', async ({ signInAs }) => {
   await phone.expectText('Fall on the lobby steps')
   await captureScreen(phone, 'incidents')
 
+  await phone.type('Search reports', 'flood')
+  await phone.expectNoText('Fall on the lobby steps')
+  await captureScreen(phone, 'incidents-no-results')
+  await phone.type('Search reports', '')
+
   await phone.tap('Filters', /^Severity/, 'High', /^Dates/)
   await captureScreen(phone, 'incidents-dates')
   await phone.tap('Last 30 days')
@@ -67,4 +72,11 @@ test('filing a report', async ({ signInAs }) => {
   await captureScreen(phone, 'incident-pending')
   await phone.tap('Back', 'All Reports')
   await captureScreen(phone, 'incidents-pending')
+})
+
+test('no reports', async ({ signInAs }) => {
+  const phone = await signInAs('maria', { withContent: false })
+  await openIncidents(phone)
+  await phone.expectText('No reports yet')
+  await captureScreen(phone, 'incidents-empty')
 })

@@ -13,3 +13,10 @@ test('operations summary', async ({ signInAs }) => {
   await phone.findText('Next 7 days').scrollIntoViewIfNeeded()
   await captureScreen(phone, 'operations-summary-trends')
 })
+
+test('an operations summary without shifts', async ({ signInAs }) => {
+  const phone = await signInAs('dana', { withContent: false })
+  await phone.tap('More', /^Readiness/)
+  await phone.expectText('Nothing is scheduled')
+  await captureScreen(phone, 'operations-summary-empty')
+})

@@ -23,7 +23,10 @@ test('resources', async ({ signInAs }) => {
   await phone.tap('Back', 'Back', /^Severe weather card/)
   await captureScreen(phone, 'resources-pdf')
 
-  await phone.tap('Back', /^Training/, /^Stop the Bleed/)
+  await phone.tap('Back', /^Training/)
+  await captureScreen(phone, 'resources-folder')
+
+  await phone.tap(/^Stop the Bleed/)
   await captureScreen(phone, 'resources-link')
 
   await phone.tap('Back', 'Add resource')

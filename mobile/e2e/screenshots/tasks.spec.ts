@@ -22,7 +22,9 @@ test('task board', async ({ signInAs }) => {
   await captureScreen(phone, 'task')
   await phone.tap('More options')
   await captureScreen(phone, 'task-actions')
-  await phone.tap('Close', 'Edit')
+  await phone.tap(/^Delete/)
+  await captureScreen(phone, 'task-delete')
+  await phone.tap('Cancel', 'Edit')
   await captureScreen(phone, 'task-form')
   await phone.findControl('Add item').scrollIntoViewIfNeeded()
   await captureScreen(phone, 'task-form-checklist')
@@ -38,4 +40,7 @@ test('empty task board', async ({ signInAs }) => {
   await phone.tap('Tasks')
   await phone.expectText('No tasks yet')
   await captureScreen(phone, 'tasks-empty')
+
+  await phone.tap('Add task', 'Save')
+  await captureScreen(phone, 'task-form-invalid')
 })

@@ -36,3 +36,11 @@ test('watchlist', async ({ signInAs }) => {
   await phone.expectText('Not available offline')
   await captureScreen(phone, 'watchlist-offline')
 })
+
+test('an empty watchlist', async ({ signInAs }) => {
+  const phone = await signInAs('omar', { withContent: false })
+  await phone.setFakeState('unlockResult', 'unlocked')
+  await phone.tap('More', /^Watchlist/)
+  await phone.expectText('Nobody on the watchlist')
+  await captureScreen(phone, 'watchlist-empty')
+})

@@ -10,7 +10,7 @@ export const NARRATIVE = 'Mr O’Dell fell by the café and hurt his wrist.'
 export async function fillReport(phone: Phone, narrative = NARRATIVE): Promise<void> {
   await phone.type('What happened', narrative)
   await phone.tap('Medical', 'High')
-  await phone.type('Location', 'Lobby steps')
+  await phone.type('Location (optional)', 'Lobby steps')
 }
 
 export async function openIncidents(phone: Phone): Promise<void> {

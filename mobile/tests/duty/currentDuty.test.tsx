@@ -54,6 +54,6 @@ test('the roster is offered while no shift is open', async () => {
   await renderSectionAt('07:00')
 
   expect(screen.getByRole('button', { name: /On duty now/ })).toHaveTextContent(
-    /Nobody at your campus/,
+    /Nobody is on duty at your campus/,
   )
 })

@@ -55,6 +55,7 @@ export const chat = {
   nobodyToAdd: 'There’s nobody else on the team to add.',
   noMessages: 'No messages yet',
   noTeammatesTitle: 'Nobody else is here yet',
+  noTeammatesAdmin: 'Invite your team, and you can message them here.',
   noTeammatesMessage: 'You can message people once your admin has invited them.',
   notInChannel: 'You’re no longer in this channel.',
   notJoined: 'Invited, hasn’t joined yet',

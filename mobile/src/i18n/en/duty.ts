@@ -8,7 +8,7 @@ export const duty = {
   checkedIn: 'You’re checked in',
   seeRoster: 'See who’s on duty',
   rosterSummary: '{{checkedInCount}} of {{totalCount}} checked in',
-  noShift: 'Nobody at your campus',
+  noShift: 'Nobody is on duty at your campus',
   rosterLink: 'On duty now',
   ownCampuses: 'My campuses',
   checkedInSection: 'Checked in ({{count}})',

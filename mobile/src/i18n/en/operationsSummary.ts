@@ -6,6 +6,8 @@ export const operationsSummary = {
   totalHint: 'For the next 7 days. Tap one to fix it.',
   ready: 'You’re ready',
   readyHint: 'Nothing needs fixing for the next 7 days.',
+  unscheduled: 'Nothing is scheduled',
+  unscheduledHint: 'There are no shifts in the next 7 days.',
   sections: {
     openShifts: 'Open slots',
     unansweredAssignments: 'Not answered',

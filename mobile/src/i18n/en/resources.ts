@@ -37,10 +37,10 @@ export const resources = {
   itemCount_other: '{{count}} items',
   kinds: {
     sop: {
-      name: 'SOP',
+      name: 'Procedure',
       add: 'Write an SOP',
       edit: 'Edit SOP',
-      description: 'A procedure that everyone can read offline',
+      description: 'A standard operating procedure that everyone can read offline',
       pinHint: 'Shown first here, and offered during an emergency.',
     },
     pdf: {
@@ -66,6 +66,7 @@ export const resources = {
     },
   },
   markTrained: 'Mark as trained',
+  markTrainedHint: 'Leaders can see who is trained.',
   memberTraining: {
     trained: '{{date}} · version {{version}}',
     outdated: 'Last trained on version {{version}}, {{date}}',

@@ -45,7 +45,13 @@ export function Bubble({ isOwn, senderName, body, photo, onOpenActions, ...props
   const hasLinks = parts.some(({ url }) => url)
   const statusColor = isOwn ? 'white' : 'secondary'
   return (
-    <View className={clsx('shrink gap-0.5 px-3.5 pb-2 pt-2.5', isNarrow ? 'max-w-[90%]' : 'max-w-[80%]', photo && 'w-64')}>
+    <View
+      className={clsx(
+        'shrink gap-0.5 px-3.5 pb-2 pt-2.5',
+        isNarrow ? 'max-w-[90%]' : 'max-w-[80%]',
+        photo && 'w-64',
+      )}
+    >
       <Pressable
         role="button"
         aria-label={props.accessibilityLabel}

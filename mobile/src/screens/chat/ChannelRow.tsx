@@ -58,7 +58,8 @@ export function ChannelRow({ channel, unsentStatus }: ChannelRowProps) {
     </AppText>
   )
   const unreadBadge =
-    isUnread && (isMuted ? <Badge label={String(unreadCount)} /> : <CountBadge count={unreadCount} />)
+    isUnread &&
+    (isMuted ? <Badge label={String(unreadCount)} /> : <CountBadge count={unreadCount} />)
 
   return (
     <Pressable

@@ -63,7 +63,15 @@ export function NewDirectMessageScreen({ navigation }: ScreenProps<'NewDirectMes
           <EmptyView
             icon="people-outline"
             title={t('chat.noTeammatesTitle')}
-            message={t('chat.noTeammatesMessage')}
+            message={t(membership.isAdmin ? 'chat.noTeammatesAdmin' : 'chat.noTeammatesMessage')}
+            action={
+              membership.isAdmin && {
+                label: t('members.invite.title'),
+                icon: 'person-add',
+                requiresConnection: true,
+                onPress: () => navigation.navigate('Invite'),
+              }
+            }
           />
         )
       }

@@ -55,7 +55,10 @@ export function PendingBubble({ entry, handlers }: PendingBubbleProps) {
         onOpenPhoto={handlers.openPhoto}
       />
       {hasFailed && (
-        <View role="alert" className="w-full flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1.5">
+        <View
+          role="alert"
+          className="w-full flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1.5"
+        >
           <AppText variant="secondary" color="danger" className="max-w-full text-right">
             {errorCode === 'not_found'
               ? t('chat.notInChannel')

@@ -38,16 +38,18 @@ export function EmergencyAttemptView({ attempt, onRetry }: EmergencyAttemptViewP
     <ScrollScaffold
       title={t('emergencies.getHelp')}
       offlineMessage={t('emergencies.raise.offline')}
- footer={<View className="flex-row flex-wrap gap-2">
-        <CallEmergencyNumberButton isDrill={content.isDrill} />
-        <Button
-          label={t(isSending ? 'emergencies.raise.sending' : 'common.retry')}
-          icon="refresh"
-          isBusy={isSending}
-          className="grow"
-onPress={onRetry}
-        />
-</View>}
+      footer={
+        <View className="flex-row flex-wrap gap-2">
+          <CallEmergencyNumberButton isDrill={content.isDrill} />
+          <Button
+            label={t(isSending ? 'emergencies.raise.sending' : 'common.retry')}
+            icon="refresh"
+            isBusy={isSending}
+            className="grow"
+            onPress={onRetry}
+          />
+        </View>
+      }
     >
       <EmptyView
         icon={isSending ? 'radio' : 'warning'}

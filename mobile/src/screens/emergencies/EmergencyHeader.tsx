@@ -39,7 +39,7 @@ export function EmergencyHeader({ emergency, showsDetails }: EmergencyHeaderProp
     <View
       className={clsx(
         'overflow-hidden rounded-b-sheet px-5',
- showsDetails ? 'pb-5' : 'pb-3',
+        showsDetails ? 'pb-5' : 'pb-3',
         endedAt ? 'bg-success-fill' : 'bg-alarm',
       )}
       style={{ paddingTop: insets.top + 10 }}
@@ -67,15 +67,20 @@ export function EmergencyHeader({ emergency, showsDetails }: EmergencyHeaderProp
       <AppText role="heading" variant="screenTitle" {...textProps}>
         {endedAt ? describeHeadline(emergency) : t(`emergencies.types.${emergency.type}`)}
       </AppText>
-{showsDetails && (<>      <AppText variant="button" className="py-0.5" {...textProps}>
-        {describeLocation(emergency)}
-      </AppText>
-      <AppText variant="secondary" {...textProps}>
-        {t('emergencies.raisedBy', {
-          name: emergency.raisedBy.name,
-          time: formatTime(emergency.raisedAt),
-        })}
-      </AppText></>)}
+      {showsDetails && (
+        <>
+          {' '}
+          <AppText variant="button" className="py-0.5" {...textProps}>
+            {describeLocation(emergency)}
+          </AppText>
+          <AppText variant="secondary" {...textProps}>
+            {t('emergencies.raisedBy', {
+              name: emergency.raisedBy.name,
+              time: formatTime(emergency.raisedAt),
+            })}
+          </AppText>
+        </>
+      )}
     </View>
   )
 }

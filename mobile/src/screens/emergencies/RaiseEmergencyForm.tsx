@@ -61,14 +61,14 @@ export function RaiseEmergencyForm({ onSend }: { onSend: (content: EmergencyCont
   const holdLabel = t(isDrill ? 'emergencies.raise.holdDrill' : 'emergencies.raise.hold')
   // With large text it scrolls, so that the footer leaves room for the form and the keyboard.
   const confirmButton = (
-          <Button
-            label={t('emergencies.raise.withoutHolding')}
-            variant="link"
-            isCompact
-            isDisabled={!content}
-            onPress={confirmAndSend}
-          />
-)
+    <Button
+      label={t('emergencies.raise.withoutHolding')}
+      variant="link"
+      isCompact
+      isDisabled={!content}
+      onPress={confirmAndSend}
+    />
+  )
   return (
     <ScrollScaffold
       title={t('emergencies.getHelp')}
@@ -82,7 +82,7 @@ export function RaiseEmergencyForm({ onSend }: { onSend: (content: EmergencyCont
             onHoldComplete={() => content && onSend(content)}
             onAccessibilityActivate={confirmAndSend}
           />
-{!isNarrow && confirmButton}
+          {!isNarrow && confirmButton}
         </View>
       }
     >

@@ -72,7 +72,7 @@ export function DraftFieldCards({ control, shifts, campusId }: DraftFieldCardsPr
         <TextField
           control={control}
           name="location"
-          label={t('incidents.fields.location')}
+          label={t('incidents.fields.optional', { label: t('incidents.fields.location') })}
           placeholder={t('incidents.fields.locationPlaceholder')}
         />
         <SelectField
@@ -86,7 +86,7 @@ export function DraftFieldCards({ control, shifts, campusId }: DraftFieldCardsPr
         <TextField
           control={control}
           name="peopleInvolved"
-          label={t('incidents.fields.peopleInvolved')}
+          label={t('incidents.fields.optional', { label: t('incidents.fields.peopleInvolved') })}
           placeholder={t('incidents.fields.peopleInvolvedHint')}
           characterLimit={REPORT_SCHEMA.shape.peopleInvolved.maxLength ?? undefined}
           multiline
@@ -94,7 +94,7 @@ export function DraftFieldCards({ control, shifts, campusId }: DraftFieldCardsPr
         <TextField
           control={control}
           name="title"
-          label={t('incidents.fields.title')}
+          label={t('incidents.fields.optional', { label: t('incidents.fields.title') })}
           hint={t('incidents.fields.titleHint')}
         />
       </Card>

@@ -25,7 +25,7 @@ export function DraftPhotosField({ draft, isAdding, onAdd }: DraftPhotosFieldPro
 
   return (
     <Field
-      label={t('incidents.fields.photos')}
+      label={t('incidents.fields.optional', { label: t('incidents.fields.photos') })}
       hint={isAdding ? t('incidents.preparingPhotos') : countText}
     >
       <DraftPhotoGrid

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText'
 import { Badge, type BadgeProps } from '../../components/Badge'
 import { Card } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
+import { useIsNarrow } from '../../theme/fontScale'
 import { getCategoryLook, getSeverityBadge } from './labels'
 
 interface IncidentCardProps {
@@ -22,12 +23,13 @@ interface IncidentCardProps {
 
 /** The row of a report or a draft. */
 export function IncidentCard({ title, details, excerpt, severity, ...props }: IncidentCardProps) {
+  const isNarrow = useIsNarrow()
   return (
     <Card onPress={props.onPress} className="gap-2.5">
-      <View className="flex-row items-center gap-3">
+      <View className={isNarrow ? 'gap-2' : 'flex-row items-center gap-3'}>
         <IconTile {...getCategoryLook(props.category)} />
-        <View className="flex-1 gap-0.5">
-          <AppText variant="rowTitle" numberOfLines={2}>
+        <View className="shrink gap-0.5">
+          <AppText variant="rowTitle" numberOfLines={3}>
             {title}
           </AppText>
           <AppText variant="secondary">{details}</AppText>

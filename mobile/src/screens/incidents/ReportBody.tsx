@@ -4,11 +4,12 @@ import { View } from 'react-native'
 
 import type { IncidentShiftRead } from '../../api/generated/types.gen'
 import { AppText } from '../../components/AppText'
-import { Badge, type BadgeProps } from '../../components/Badge'
+import { Badge, type BadgeProps, BadgeRow } from '../../components/Badge'
 import { Card, Divider } from '../../components/Card'
 import { Fact } from '../../components/Fact'
 import { IconTile } from '../../components/IconTile'
 import type { DraftFields } from '../../services/incidents/draft'
+import { useIsNarrow } from '../../theme/fontScale'
 import { formatWallTime } from '../../utils/wallTime'
 import { describeShift, getCategoryLook, getSeverityBadge } from './labels'
 
@@ -27,6 +28,7 @@ interface ReportBodyProps extends PropsWithChildren {
 /** A report's fields, the same before and after it is filed. `children` end the first card. */
 export function ReportBody({ content, status, children }: ReportBodyProps) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const { category, severity, occurredAt, shift } = content
   const time = occurredAt && formatWallTime(occurredAt, 'EEE, MMM d, yyyy · h:mm a')
   const facts = [
@@ -40,18 +42,18 @@ export function ReportBody({ content, status, children }: ReportBodyProps) {
   return (
     <>
       <Card isFlush>
-        <View className="gap-3 p-4">
-          <View className="flex-row items-center gap-3">
+        <View className="gap-2 p-4">
+          <View className={isNarrow ? 'gap-2' : 'flex-row items-center gap-3'}>
             <IconTile {...getCategoryLook(category)} />
-            <AppText role="heading" variant="title" selectable className="flex-1">
+            <AppText role="heading" variant="title" selectable className="shrink">
               {content.displayTitle}
             </AppText>
           </View>
-          <View className="flex-row flex-wrap gap-1.5">
+          <BadgeRow>
             {category && <Badge label={t(`incidents.categories.${category}`)} />}
             {severity ? <Badge {...getSeverityBadge(severity)} /> : null}
             {status && <Badge {...status} />}
-          </View>
+          </BadgeRow>
         </View>
         {children ? <Divider /> : null}
         {children}

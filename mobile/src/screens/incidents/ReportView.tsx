@@ -13,8 +13,8 @@ import { useReport } from '../../hooks/incidents/reports'
 import { formatDateTime } from '../../utils/wallTime'
 import { SubjectLinkSection } from '../watchlist/SubjectLinkSection'
 import { ExportButton } from './ExportButton'
-import { FollowUpsSection } from './FollowUpsSection'
 import { getStateBadge } from './labels'
+import { NoteList } from './NoteList'
 import { ReportBody } from './ReportBody'
 import { ReportStateControl } from './ReportStateControl'
 
@@ -51,7 +51,7 @@ export function ReportView({ incidentId }: { incidentId: string }) {
             <ListRow
               leading={<Avatar person={report.submitter} size={40} />}
               title={report.snapshot.submitterName}
-              subtitle={t('incidents.submittedBy', {
+              subtitle={t('incidents.submittedAt', {
                 time: formatDateTime(report.snapshot.submittedAt),
               })}
             />
@@ -65,7 +65,13 @@ export function ReportView({ incidentId }: { incidentId: string }) {
               </Card>
             </Section>
           )}
-          <FollowUpsSection followUps={report.followUps} />
+          <Section title={t('incidents.followUps')}>
+            <NoteList
+              notes={report.followUps}
+              emptyMessage={t('incidents.noFollowUps')}
+              isSelectable
+            />
+          </Section>
           {report.canReview && (
             <SubjectLinkSection
               incidentId={report.id}

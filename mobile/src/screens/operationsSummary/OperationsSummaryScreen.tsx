@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import type { OperationsSummaryRead } from '../../api/generated/types.gen'
 import { RowGroup } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
 import { DetailScaffold } from '../../components/layouts/DetailScaffold'
@@ -17,19 +18,7 @@ export function OperationsSummaryScreen() {
       {(summary) => (
         <>
           <RowGroup>
-            {summary.totalCount > 0 ? (
-              <ListRow
-                leading={<IconTile icon="pulse" tone="warning" />}
-                title={t('operationsSummary.total', { count: summary.totalCount })}
-                subtitle={t('operationsSummary.totalHint')}
-              />
-            ) : (
-              <ListRow
-                leading={<IconTile icon="checkmark-circle" tone="success" />}
-                title={t('operationsSummary.ready')}
-                subtitle={t('operationsSummary.readyHint')}
-              />
-            )}
+            <StatusRow summary={summary} />
           </RowGroup>
           <StaffingSections summary={summary} />
           <BacklogSections summary={summary} />
@@ -38,5 +27,31 @@ export function OperationsSummaryScreen() {
         </>
       )}
     </DetailScaffold>
+  )
+}
+
+function StatusRow({ summary }: { summary: OperationsSummaryRead }) {
+  const { t } = useTranslation()
+  if (summary.totalCount > 0) {
+    return (
+      <ListRow
+        leading={<IconTile icon="pulse" tone="warning" />}
+        title={t('operationsSummary.total', { count: summary.totalCount })}
+        subtitle={t('operationsSummary.totalHint')}
+      />
+    )
+  }
+  return summary.upcomingSlots.slotCount === 0 ? (
+    <ListRow
+      leading={<IconTile icon="calendar" tone="neutral" />}
+      title={t('operationsSummary.unscheduled')}
+      subtitle={t('operationsSummary.unscheduledHint')}
+    />
+  ) : (
+    <ListRow
+      leading={<IconTile icon="checkmark-circle" tone="success" />}
+      title={t('operationsSummary.ready')}
+      subtitle={t('operationsSummary.readyHint')}
+    />
   )
 }

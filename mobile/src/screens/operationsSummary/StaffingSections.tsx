@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { t } from 'i18next'
 import type { PropsWithChildren } from 'react'
-import { View } from 'react-native'
 
 import type { AssignmentSummary, OperationsSummaryRead } from '../../api/generated/types.gen'
 import { Avatar } from '../../components/Avatar'
-import { Badge } from '../../components/Badge'
+import { Badge, BadgeRow } from '../../components/Badge'
 import { DateTile } from '../../components/DateTile'
 import { ListRow } from '../../components/ListRow'
 import { joinDetails } from '../../utils/text'
@@ -30,15 +29,16 @@ export function StaffingSections({ summary }: { summary: OperationsSummaryRead }
             key={shift.shiftId}
             leading={<DateTile date={shift.startsAt} />}
             title={shift.roleName}
-            subtitle={`${formatWallTime(shift.startsAt, 'EEE h:mm a')}\n${shift.campusName}`}
-            trailing={
+            subtitle={joinDetails(formatWallTime(shift.startsAt, 'EEE h:mm a'), shift.campusName)}
+            onPress={() => navigate('Event', { eventId: shift.eventId })}
+          >
+            <BadgeRow>
               <Badge
                 label={t('operationsSummary.openCount', { count: shift.openCount })}
                 tone="warning"
               />
-            }
-            onPress={() => navigate('Event', { eventId: shift.eventId })}
-          />
+            </BadgeRow>
+          </ListRow>
         )}
       />
       <SummarySection
@@ -87,13 +87,13 @@ export function StaffingSections({ summary }: { summary: OperationsSummaryRead }
             assignment={assignment}
             onPress={() => navigate('Member', { memberId: assignment.person.id })}
           >
-            <View className="flex-row pt-1">
+            <BadgeRow>
               <Badge
                 label={t(`operationsSummary.unreachableReasons.${assignment.reason}`)}
                 tone="danger"
                 icon="notifications-off"
               />
-            </View>
+            </BadgeRow>
           </AssignmentRow>
         )}
       />

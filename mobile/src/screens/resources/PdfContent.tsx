@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView } from 'react-native'
 
 import type { ResourceFileRead } from '../../api/generated/types.gen'
 import { EmptyView } from '../../components/states/EmptyView'
@@ -28,7 +28,7 @@ export function PdfContent({ file }: { file: ResourceFileRead }) {
     )
   }
   return (
-    <View className="flex-1 overflow-hidden p-4">
+    <ScrollView contentContainerClassName="p-4">
       <QueryView query={query} skeletonShape="detail">
         {(uri) => (
           <EmptyView
@@ -45,6 +45,6 @@ export function PdfContent({ file }: { file: ResourceFileRead }) {
           />
         )}
       </QueryView>
-    </View>
+    </ScrollView>
   )
 }

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import type { ResourceRead } from '../../api/generated/types.gen'
-import { Badge } from '../../components/Badge'
+import { Badge, BadgeRow } from '../../components/Badge'
 import { Card } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
 import { ListRow } from '../../components/ListRow'
@@ -32,13 +31,13 @@ export function ResourceRow({ resource, showsFolder }: ResourceRowProps) {
         onPress={() => navigate('Resource', { resourceId: resource.id })}
       >
         {training.state !== 'untrained' && (
-          <View className="items-start pt-1">
+          <BadgeRow>
             {training.state === 'trained' ? (
               <Badge label={t('resources.trained')} tone="success" icon="checkmark" />
             ) : (
               <Badge label={t('resources.reviewAgain')} tone="warning" icon="refresh" />
             )}
-          </View>
+          </BadgeRow>
         )}
       </ListRow>
     </Card>

@@ -65,7 +65,7 @@ export function SopField({ control }: { control: Control<ResourceFormValues> }) 
                 key={format}
                 role="button"
                 onPress={() => formatSelection(format)}
-                className="min-h-12 grow basis-[30%] items-center justify-center rounded-badge bg-info-fill px-2 active:opacity-70"
+                className="min-h-12 min-w-[30%] max-w-full grow items-center justify-center rounded-badge bg-info-fill px-2 active:opacity-70"
               >
                 <AppText variant="label" color="info">
                   {t(`resources.formats.${format}`)}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { clsx } from 'clsx'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -10,12 +11,14 @@ import { EmptyView, NoResultsView } from '../../components/states/EmptyView'
 import { getVisibleData } from '../../components/states/QueryView'
 import { useTaskBoard } from '../../hooks/tasks/board'
 import type { TaskFilter } from '../../services/tasks/columns'
+import { useIsNarrow } from '../../theme/fontScale'
 import { Board } from './board/Board'
 import { TaskFilters } from './TaskFilters'
 
 export function TaskBoardScreen() {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
+  const isNarrow = useIsNarrow()
   const [filter, setFilter] = useState<TaskFilter>({})
   const query = useTaskBoard(filter)
   const board = getVisibleData(query)
@@ -57,7 +60,7 @@ export function TaskBoardScreen() {
         isFiltered ? (
           <NoResultsView onClear={() => setFilter({})} />
         ) : (
-          <View className="pt-24">
+          <View className={clsx(!isNarrow && 'pt-24')}>
             <EmptyView
               icon="checkbox-outline"
               title={t('tasks.emptyTitle')}

@@ -19,29 +19,26 @@ export function TaskFacts({ task }: { task: TaskRead }) {
             <IconTile icon="person" tone="neutral" />
           )
         }
-        title={task.assignee?.name ?? t('tasks.nobody')}
-        subtitle={t('tasks.assignee')}
+        title={
+          task.assignee
+            ? t('tasks.assignedTo', { name: task.assignee.name })
+            : t('tasks.unassigned')
+        }
       />
       {task.dueAt && (
         <ListRow
           leading={<IconTile icon="calendar" />}
-          title={`${formatDay(task.dueAt)}, ${formatTime(task.dueAt)}`}
-          subtitle={t('tasks.due')}
+          title={t('tasks.dueOn', { date: `${formatDay(task.dueAt)}, ${formatTime(task.dueAt)}` })}
         />
       )}
       {task.repeatRule !== 'none' && (
         <ListRow
           leading={<IconTile icon="repeat" />}
-          title={t(`tasks.repeatRules.${task.repeatRule}`)}
-          subtitle={t('tasks.repeat')}
+          title={t(`tasks.repeatDetails.${task.repeatRule}`)}
         />
       )}
       {task.campusName && (
-        <ListRow
-          leading={<IconTile icon="location" />}
-          title={task.campusName}
-          subtitle={t('common.campus')}
-        />
+        <ListRow leading={<IconTile icon="location" />} title={task.campusName} />
       )}
     </RowGroup>
   )

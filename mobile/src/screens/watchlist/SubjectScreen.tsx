@@ -8,6 +8,7 @@ import { Card } from '../../components/Card'
 import { IconButton } from '../../components/IconButton'
 import { DetailScaffold } from '../../components/layouts/DetailScaffold'
 import { Notice } from '../../components/Notice'
+import { Section } from '../../components/Section'
 import {
   renewPhotoUrls,
   useArchiveSubject,
@@ -16,10 +17,10 @@ import {
 } from '../../hooks/watchlist/subjects'
 import { requestConfirmation } from '../../stores/confirmationStore'
 import { formatDate } from '../../utils/wallTime'
+import { NoteList } from '../incidents/NoteList'
 import { RiskBadge } from './RiskBadge'
 import type { WatchlistScreenProps } from './stackRoutes'
 import { SubjectIncidents } from './SubjectIncidents'
-import { SubjectNotes } from './SubjectNotes'
 import { SubjectPhotos } from './SubjectPhotos'
 
 export function SubjectScreen({ navigation, route }: WatchlistScreenProps<'Subject'>) {
@@ -86,7 +87,15 @@ export function SubjectScreen({ navigation, route }: WatchlistScreenProps<'Subje
               })}
             </AppText>
           </Card>
-          <SubjectNotes subject={subject} />
+          <Section
+            title={t('watchlist.notes')}
+            action={{
+              label: t('watchlist.addNote'),
+              onPress: () => navigation.navigate('SubjectNoteForm', { subjectId: subject.id }),
+            }}
+          >
+            <NoteList notes={subject.notes} emptyMessage={t('watchlist.noNotes')} />
+          </Section>
           <SubjectIncidents incidents={subject.incidents} />
           {subject.status === 'active' ? (
             <Button

@@ -21,7 +21,11 @@ export function CardContent({ task }: { task: TaskRead }) {
       <AppText variant="rowTitle" numberOfLines={3}>
         {task.title}
       </AppText>
-      {subtitle !== '' && <AppText variant="secondary" numberOfLines={2}>{subtitle}</AppText>}
+      {subtitle !== '' && (
+        <AppText variant="secondary" numberOfLines={2}>
+          {subtitle}
+        </AppText>
+      )}
       {(dueBadge || hasChecklist || task.assignee) && (
         <View className="-mb-1 flex-row items-end gap-2 pt-1.5">
           <View className="min-h-[30px] flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
