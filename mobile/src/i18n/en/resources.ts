@@ -14,7 +14,7 @@ export const resources = {
   emptyMember: 'Procedures and training from your leaders will appear here.',
   fileHints: {
     pdf: 'Up to 50 MB.',
-    video: 'MP4 or MOV, up to 500 MB. A video keeps any location that it was recorded with.',
+    video: 'MP4 or MOV, up to 500 MB.',
   },
   fileRequired: 'Choose a file, and wait for it to finish uploading.',
   firstFolderHint: 'Name a folder to keep it in, such as Sunday procedures.',

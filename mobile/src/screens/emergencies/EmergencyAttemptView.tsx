@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { isTransientError } from '../../api/errors'
 import { AppText } from '../../components/AppText'
-import { Button } from '../../components/Button'
+import { Button, ButtonRow } from '../../components/Button'
 import { ScrollScaffold } from '../../components/layouts/DetailScaffold'
 import { Notice } from '../../components/Notice'
 import { EmptyView } from '../../components/states/EmptyView'
@@ -39,7 +38,7 @@ export function EmergencyAttemptView({ attempt, onRetry }: EmergencyAttemptViewP
       title={t('emergencies.getHelp')}
       offlineMessage={t('emergencies.raise.offline')}
       footer={
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
           <CallEmergencyNumberButton isDrill={content.isDrill} />
           <Button
             label={t(isSending ? 'emergencies.raise.sending' : 'common.retry')}
@@ -48,7 +47,7 @@ export function EmergencyAttemptView({ attempt, onRetry }: EmergencyAttemptViewP
             className="grow"
             onPress={onRetry}
           />
-        </View>
+        </ButtonRow>
       }
     >
       <EmptyView

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import type { EmergencyRead } from '../../api/generated/types.gen'
 import { AppText } from '../../components/AppText'
+import { ButtonRow } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { ScrollScaffold } from '../../components/layouts/DetailScaffold'
 import { QueryGate } from '../../components/layouts/QueryGate'
@@ -13,7 +13,6 @@ import type { ScreenProps } from '../../navigation/types'
 import { useIsNarrow } from '../../theme/fontScale'
 import { ActiveEmergencyList } from './ActiveEmergencyList'
 import { CallEmergencyNumberButton } from './CallEmergencyNumberButton'
-import { EmergencyActions } from './EmergencyActions'
 import { EmergencyHeader } from './EmergencyHeader'
 import { EmergencyProgress } from './EmergencyProgress'
 import { EmergencyTimeline, LatestUpdate } from './EmergencyTimeline'
@@ -21,6 +20,7 @@ import { describeLocation } from './presentation'
 import { ProtocolButton } from './ProtocolButton'
 import { RecipientList } from './RecipientList'
 import { ResponseButtons } from './ResponseButtons'
+import { useEmergencyActions } from './useEmergencyActions'
 
 export function EmergencyScreen({ route }: ScreenProps<'Emergency'>) {
   const { t } = useTranslation()
@@ -35,17 +35,17 @@ export function EmergencyScreen({ route }: ScreenProps<'Emergency'>) {
 function EmergencyView({ emergency }: { emergency: EmergencyRead }) {
   const { t } = useTranslation()
   const isNarrow = useIsNarrow()
+  const actions = useEmergencyActions(emergency)
   useMarkEmergencySeen(emergency)
   const isActive = emergency.status === 'active'
   const callButton = <CallEmergencyNumberButton isDrill={emergency.isDrill} />
-  const actions = <EmergencyActions emergency={emergency} />
 
   return (
     <ScrollScaffold
       title={t('emergencies.header')}
       appBar={<EmergencyHeader emergency={emergency} showsDetails={!isNarrow} />}
       offlineMessage={isActive ? t('emergencies.offline') : undefined}
-      footer={isActive && isNarrow ? callButton : actions}
+      footer={isActive && isNarrow ? callButton : actions.buttons}
     >
       {isNarrow && (
         <AppText variant="rowTitle" className="px-1">
@@ -62,13 +62,13 @@ function EmergencyView({ emergency }: { emergency: EmergencyRead }) {
           {isNarrow ? (
             <>
               <ProtocolButton />
-              {actions}
+              {actions.buttons}
             </>
           ) : (
-            <View className="flex-row flex-wrap gap-3">
+            <ButtonRow>
               {callButton}
               <ProtocolButton />
-            </View>
+            </ButtonRow>
           )}
           <DispatcherCard emergency={emergency} />
           <RecipientList emergency={emergency} />
@@ -80,6 +80,7 @@ function EmergencyView({ emergency }: { emergency: EmergencyRead }) {
           <RecipientList emergency={emergency} />
         </>
       )}
+      {actions.sheets}
     </ScrollScaffold>
   )
 }

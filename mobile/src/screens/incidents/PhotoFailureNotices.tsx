@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
-import { Button } from '../../components/Button'
+import { Button, ButtonRow } from '../../components/Button'
 import { Notice } from '../../components/Notice'
 import { useDraftFailures } from '../../hooks/incidents/drafts'
 import { useDraftActions } from '../../hooks/incidents/useDraftActions'
@@ -22,7 +21,7 @@ export function PhotoFailureNotices({ draft }: { draft: Draft }) {
     return (
       failedPhotoIds.includes(id) && (
         <Notice key={id} tone="danger" message={t('incidents.photoFailedMessage', { number })}>
-          <View className="flex-row flex-wrap gap-2">
+          <ButtonRow>
             <Button
               isCompact
               variant="secondary"
@@ -38,7 +37,7 @@ export function PhotoFailureNotices({ draft }: { draft: Draft }) {
               className="grow"
               onPress={() => confirmPhotoRemoval(id).catch(showErrorToast)}
             />
-          </View>
+          </ButtonRow>
         </Notice>
       )
     )

@@ -1,16 +1,21 @@
-import { useState } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import type { EmergencyRead } from '../../api/generated/types.gen'
-import { Button } from '../../components/Button'
+import { Button, ButtonRow } from '../../components/Button'
 import { ActionSheet } from '../../components/overlays/ActionSheet'
 import { useEndEmergency } from '../../hooks/emergencies/mutations'
 import { useStartDraft } from '../../hooks/incidents/useStartDraft'
 import { EmergencyUpdateSheet } from './EmergencyUpdateSheet'
 
-/** Updates or ends an active emergency, and starts the report of an ended one. */
-export function EmergencyActions({ emergency }: { emergency: EmergencyRead }) {
+/**
+ * Updates or ends an active emergency, and starts the report of an ended one.
+ * `sheets` are separate so that they keep typed text when a font scale change moves `buttons`.
+ */
+export function useEmergencyActions(emergency: EmergencyRead): {
+  buttons: ReactNode
+  sheets: ReactNode
+} {
   const { t } = useTranslation()
   const startDraft = useStartDraft()
   const endEmergency = useEndEmergency()
@@ -22,16 +27,17 @@ export function EmergencyActions({ emergency }: { emergency: EmergencyRead }) {
   }
 
   if (incidentDraft) {
-    return (
+    const reportButton = (
       <Button
         label={t('emergencies.writeReport')}
         icon="document-text"
         onPress={() => startDraft(incidentDraft)}
       />
     )
+    return { buttons: reportButton, sheets: null }
   }
-  return (
-    <View className="flex-row flex-wrap gap-2">
+  const buttons = (
+    <ButtonRow>
       <Button
         label={t('emergencies.update.open')}
         variant="tinted"
@@ -51,6 +57,11 @@ export function EmergencyActions({ emergency }: { emergency: EmergencyRead }) {
           onPress={() => setOpenSheet('end')}
         />
       )}
+    </ButtonRow>
+  )
+  const sheets = (
+    <>
+      {' '}
       <EmergencyUpdateSheet
         emergencyId={emergency.id}
         isVisible={openSheet === 'update'}
@@ -75,6 +86,7 @@ export function EmergencyActions({ emergency }: { emergency: EmergencyRead }) {
           },
         ]}
       />
-    </View>
+    </>
   )
+  return { buttons, sheets }
 }
