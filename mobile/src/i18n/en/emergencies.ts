@@ -10,7 +10,7 @@ export const emergencies = {
   statuses: { active: 'Help needed', resolved: 'All clear', false_alarm: 'False alarm' },
   drill: 'Drill',
   call: 'Call {{number}}',
-  disclaimer: 'Watchpost alerts only your team. It does not call emergency services for you.',
+  disclaimer: 'Watchpost alerts your team, but does not call emergency services.',
   drillCall: {
     title: 'This is only a drill',
     message: 'This would place a real call to {{number}}.',

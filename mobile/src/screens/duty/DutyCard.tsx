@@ -10,12 +10,14 @@ import { Gradient } from '../../components/Gradient'
 import { Icon } from '../../components/Icon'
 import { DUTY_CLOCK_INTERVAL_MS, useCreateCheckIn } from '../../hooks/duty'
 import { useNow } from '../../hooks/useNow'
+import { useIsNarrow } from '../../theme/fontScale'
 import { joinDetails } from '../../utils/text'
 import { formatRelativeDate, formatTime, formatTimeRange } from '../../utils/wallTime'
 
 export function DutyCard({ duty }: { duty: CurrentDutyRead }) {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
+  const isNarrow = useIsNarrow()
   const createCheckIn = useCreateCheckIn()
   const now = useNow(DUTY_CLOCK_INTERVAL_MS)
 
@@ -38,8 +40,8 @@ export function DutyCard({ duty }: { duty: CurrentDutyRead }) {
   return (
     <View className="overflow-hidden rounded-card bg-primary px-4 pb-4 pt-2">
       <Gradient name="hero" />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppText variant="overline" color="white" className="py-2">
+      <View className="flex-row items-center justify-between gap-x-2">
+        <AppText variant="overline" color="white" className="shrink py-2">
           {describeStatus()}
         </AppText>
         <Pressable
@@ -48,7 +50,7 @@ export function DutyCard({ duty }: { duty: CurrentDutyRead }) {
           onPress={() => navigate('OnDuty')}
           className="-mr-1 min-h-12 min-w-12 flex-row items-center justify-end active:opacity-70"
         >
-          {duty.teammates.length > 0 ? (
+          {duty.teammates.length > 0 && !isNarrow ? (
             <AvatarStack people={duty.teammates} />
           ) : (
             <Icon name="people" size={24} color="white" />

@@ -36,27 +36,25 @@ export function DutyRosterRow({ entry, showsCampus }: DutyRosterRowProps) {
         title={person.name}
         subtitle={post}
         onPress={entry.canUndoCheckIn ? () => setIsMenuOpen(true) : undefined}
-        action={
-          entry.canCheckIn ? (
-            <Button
-              label={t('duty.checkIn')}
-              accessibilityLabel={t('duty.checkInPerson', { name: person.name })}
-              variant="tinted"
-              isCompact
-              requiresConnection
-              isBusy={createCheckIn.isPending}
-              onPress={() => createCheckIn.perform(request)}
-            />
-          ) : (
-            phone && <CallPersonButton name={person.name} phone={phone} />
-          )
-        }
+        action={phone && <CallPersonButton name={person.name} phone={phone} />}
       >
         <AppText variant="secondary" color={entry.checkedInAt ? 'success' : 'secondary'}>
           {entry.checkedInAt
             ? t('duty.checkedInAt', { time: formatTime(entry.checkedInAt) })
             : formatTimeRange(entry.startsAt, entry.endsAt)}
         </AppText>
+        {entry.canCheckIn && (
+          <Button
+            label={t('duty.checkIn')}
+            accessibilityLabel={t('duty.checkInPerson', { name: person.name })}
+            variant="tinted"
+            isCompact
+            requiresConnection
+            className="mt-1.5 self-start"
+            isBusy={createCheckIn.isPending}
+            onPress={() => createCheckIn.perform(request)}
+          />
+        )}
       </ListRow>
       <ActionSheet
         isVisible={isMenuOpen}

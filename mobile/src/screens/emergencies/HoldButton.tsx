@@ -14,7 +14,6 @@ import Animated, {
 import { AppText } from '../../components/AppText'
 import { Gradient } from '../../components/Gradient'
 import { Icon } from '../../components/Icon'
-import { useIsNarrow } from '../../theme/fontScale'
 import { useTheme } from '../../theme/useTheme'
 
 export const HOLD_DURATION_MS = 1500
@@ -38,7 +37,6 @@ interface HoldButtonProps {
 export function HoldButton({ label, gradient, isDisabled, ...props }: HoldButtonProps) {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const isNarrow = useIsNarrow()
   const [isHeld, setIsHeld] = useState(false)
   const fraction = useSharedValue(0)
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: fraction.get() }] }))
@@ -89,7 +87,7 @@ export function HoldButton({ label, gradient, isDisabled, ...props }: HoldButton
           fillStyle,
         ]}
       />
-      {!isDisabled && !isNarrow && <Icon name="radio" size={26} color={color} />}
+      {!isDisabled && <Icon name="radio" size={26} color={color} />}
       <AppText
         variant={isDisabled ? 'button' : 'title'}
         color={color}

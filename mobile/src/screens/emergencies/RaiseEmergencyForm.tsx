@@ -1,4 +1,3 @@
-import { clsx } from 'clsx'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -18,7 +17,6 @@ import { useDefaultCampusId } from '../../hooks/emergencies/useDefaultCampusId'
 import type { EmergencyContent } from '../../hooks/emergencies/useRaiseEmergency'
 import { useMembership } from '../../hooks/useMembership'
 import { requestConfirmation } from '../../stores/confirmationStore'
-import { useIsNarrow } from '../../theme/fontScale'
 import { ActiveEmergencyList } from './ActiveEmergencyList'
 import { CallEmergencyNumberButton } from './CallEmergencyNumberButton'
 import { EmergencyTypePicker } from './EmergencyTypePicker'
@@ -31,7 +29,6 @@ const MAX_LOCATION_LENGTH = 120
 export function RaiseEmergencyForm({ onSend }: { onSend: (content: EmergencyContent) => void }) {
   const { t } = useTranslation()
   const { isLeader } = useMembership()
-  const isNarrow = useIsNarrow()
   const getCampusNames = useCampusNames()
   const defaultCampusId = useDefaultCampusId()
   const campusOptions = useCampusOptions([defaultCampusId])
@@ -59,22 +56,12 @@ export function RaiseEmergencyForm({ onSend }: { onSend: (content: EmergencyCont
   }
 
   const holdLabel = t(isDrill ? 'emergencies.raise.holdDrill' : 'emergencies.raise.hold')
-  // With large text it scrolls, so that the footer leaves room for the form and the keyboard.
-  const confirmButton = (
-    <Button
-      label={t('emergencies.raise.withoutHolding')}
-      variant="link"
-      isCompact
-      isDisabled={!content}
-      onPress={confirmAndSend}
-    />
-  )
   return (
     <ScrollScaffold
       title={t('emergencies.getHelp')}
       offlineMessage={t('emergencies.raise.offline')}
       footer={
-        <View className={clsx(!isNarrow && '-mb-2')}>
+        <View className="-mb-2">
           <HoldButton
             label={type ? holdLabel : t('emergencies.raise.chooseType')}
             gradient={isDrill ? 'hero' : 'alarm'}
@@ -82,7 +69,13 @@ export function RaiseEmergencyForm({ onSend }: { onSend: (content: EmergencyCont
             onHoldComplete={() => content && onSend(content)}
             onAccessibilityActivate={confirmAndSend}
           />
-          {!isNarrow && confirmButton}
+          <Button
+            label={t('emergencies.raise.withoutHolding')}
+            variant="link"
+            isCompact
+            isDisabled={!content}
+            onPress={confirmAndSend}
+          />
         </View>
       }
     >
@@ -121,7 +114,6 @@ export function RaiseEmergencyForm({ onSend }: { onSend: (content: EmergencyCont
           )}
         </Field>
       </Card>
-      {isNarrow && confirmButton}
       <CallEmergencyNumberButton isDrill={isDrill} />
       <AppText variant="secondary" className="px-1 text-center">
         {t('emergencies.disclaimer')}

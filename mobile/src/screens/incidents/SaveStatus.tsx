@@ -7,7 +7,6 @@ import { Icon } from '../../components/Icon'
 import { Notice } from '../../components/Notice'
 import { useDraftFailures } from '../../hooks/incidents/drafts'
 import { type Draft, isBackedUp } from '../../services/incidents/draft'
-import { MAX_FIXED_FONT_SCALE } from '../../theme/fontScale'
 import { describeError } from '../../utils/toasts'
 
 const STATUS_ICONS = {
@@ -39,7 +38,7 @@ export function SaveStatus({ draft, isStored, hasSaveFailed }: SaveStatusProps) 
   return (
     <View className="flex-row items-center justify-center gap-1.5">
       <Icon name={STATUS_ICONS[status]} size={16} color="secondary" />
-      <AppText variant="secondary" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} className="shrink">
+      <AppText variant="secondary" className="shrink">
         {t(`incidents.saveStatus.${status}`)}
       </AppText>
     </View>

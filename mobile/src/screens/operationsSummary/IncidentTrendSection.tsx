@@ -9,6 +9,7 @@ import { Card } from '../../components/Card'
 import { FilterChip } from '../../components/FilterChip'
 import { Icon } from '../../components/Icon'
 import { Section } from '../../components/Section'
+import { EmptyCard } from '../../components/states/EmptyView'
 import { formatWallTime } from '../../utils/wallTime'
 import { CATEGORY_COLORS, IncidentChart } from './IncidentChart'
 
@@ -29,9 +30,7 @@ export function IncidentTrendSection({ months }: { months: IncidentMonthSummary[
   return (
     <Section title={t('operationsSummary.chart.title')}>
       {countIncidents(months) === 0 ? (
-        <Card>
-          <AppText color="secondary">{t('operationsSummary.chart.empty')}</AppText>
-        </Card>
+        <EmptyCard message={t('operationsSummary.chart.empty')} />
       ) : (
         <Card className="gap-3">
           <View className="-my-1 flex-row flex-wrap items-center justify-between gap-x-3">

@@ -12,7 +12,6 @@ import { QueryGate } from '../../components/layouts/QueryGate'
 import { ScreenFrame } from '../../components/layouts/ScreenFrame'
 import { useResource } from '../../hooks/resources'
 import type { ScreenProps } from '../../navigation/types'
-import { useIsNarrow } from '../../theme/fontScale'
 import { joinDetails } from '../../utils/text'
 import { formatDate } from '../../utils/wallTime'
 import { openWebLink } from '../../utils/webLinks'
@@ -33,24 +32,22 @@ export function ResourceScreen({ route }: ScreenProps<'Resource'>) {
 
 function ResourceView({ resource }: { resource: ResourceRead }) {
   const { t } = useTranslation()
-  const isNarrow = useIsNarrow()
   const { body, file, url } = resource
   const frame = {
     title: resource.title,
     actions: resource.canEdit && <ResourceMenu resource={resource} />,
+    footer: <TrainingBar resource={resource} />,
   }
-  const trainingBar = <TrainingBar resource={resource} />
 
   if (resource.kind === 'pdf' && file) {
     return (
-      <ScreenFrame {...frame} footer={trainingBar}>
+      <ScreenFrame {...frame}>
         <PdfContent key={file.mediaId} file={file} />
       </ScreenFrame>
     )
   }
-  // With large text the bar follows the content, which someone may be reading in an emergency.
   return (
-    <ScrollScaffold {...frame} footer={!isNarrow && trainingBar}>
+    <ScrollScaffold {...frame}>
       {resource.isPinned && (
         <View className="items-start">
           <Badge label={t('resources.protocol')} tone="danger" icon="pin" />
@@ -83,7 +80,6 @@ function ResourceView({ resource }: { resource: ResourceRead }) {
           }),
         )}
       </AppText>
-      {isNarrow && <Card className="gap-2">{trainingBar}</Card>}
     </ScrollScaffold>
   )
 }

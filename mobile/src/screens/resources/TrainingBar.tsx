@@ -6,7 +6,6 @@ import { AppText } from '../../components/AppText'
 import { Button } from '../../components/Button'
 import { Icon } from '../../components/Icon'
 import { useAcknowledgeResource, useWithdrawAcknowledgement } from '../../hooks/resources'
-import { MAX_FIXED_FONT_SCALE } from '../../theme/fontScale'
 import { formatDate } from '../../utils/wallTime'
 
 export function TrainingBar({ resource }: { resource: ResourceRead }) {
@@ -20,12 +19,7 @@ export function TrainingBar({ resource }: { resource: ResourceRead }) {
     return (
       <View className="flex-row items-center gap-2">
         <Icon name="checkmark-circle" size={26} color="success" />
-        <AppText
-          variant="rowTitle"
-          color="success"
-          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-          className="flex-1"
-        >
+        <AppText variant="rowTitle" color="success" className="flex-1">
           {t('resources.trainedOn', { date: formatDate(trainedAt) })}
         </AppText>
         <Button
@@ -45,7 +39,6 @@ export function TrainingBar({ resource }: { resource: ResourceRead }) {
       <AppText
         variant={isOutdated ? 'label' : 'secondary'}
         color={isOutdated ? 'warning' : 'secondary'}
-        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         className="text-center"
       >
         {t(isOutdated ? 'resources.outdated' : 'resources.markTrainedHint')}

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import type { HomeRead, TaskRead } from '../../api/generated/types.gen'
-import { AppText } from '../../components/AppText'
-import { Card, RowGroup } from '../../components/Card'
+import { RowGroup } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
 import { ListRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
+import { EmptyCard } from '../../components/states/EmptyView'
 import { usePrefetchTaskBoard } from '../../hooks/tasks/board'
 import { joinDetails } from '../../utils/text'
 import { buildDueBadge, countChecklistItems } from './taskText'
@@ -21,9 +21,7 @@ export function MyTasksSection({ home }: { home: HomeRead }) {
       action={{ label: t('tasks.board'), onPress: () => navigate('MainTabs', { screen: 'Tasks' }) }}
     >
       {home.openTasks.length === 0 ? (
-        <Card>
-          <AppText color="secondary">{t('tasks.noOwnTasks')}</AppText>
-        </Card>
+        <EmptyCard message={t('tasks.noOwnTasks')} />
       ) : (
         <RowGroup>
           {home.openTasks.map((task) => (

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import type { IncidentSummaryRead } from '../../api/generated/types.gen'
-import { AppText } from '../../components/AppText'
-import { Card, RowGroup } from '../../components/Card'
+import { RowGroup } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
 import { ListRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
+import { EmptyCard } from '../../components/states/EmptyView'
 import { joinDetails } from '../../utils/text'
 import { formatDateTime } from '../../utils/wallTime'
 
@@ -16,9 +16,7 @@ export function SubjectIncidents({ incidents }: { incidents: IncidentSummaryRead
   return (
     <Section title={t('watchlist.incidents')}>
       {incidents.length === 0 ? (
-        <Card>
-          <AppText color="secondary">{t('watchlist.noIncidents')}</AppText>
-        </Card>
+        <EmptyCard message={t('watchlist.noIncidents')} />
       ) : (
         <RowGroup>
           {incidents.map(({ id, displayTitle, number, occurredAt, campusName }) => (

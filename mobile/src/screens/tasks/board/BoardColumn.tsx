@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, Pressable, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 
 import type { TaskColumnRead } from '../../../api/generated/types.gen'
 import { AppText } from '../../../components/AppText'
 import { Badge } from '../../../components/Badge'
-import { Button } from '../../../components/Button'
 import { useBottomInset } from '../../../components/layouts/ScreenFrame'
 import { useRefreshControl } from '../../../components/layouts/useRefreshControl'
 import { VirtualList } from '../../../components/layouts/VirtualList'
+import { NextPageStatus } from '../../../components/states/NextPageStatus'
 import type { ColumnPaging } from '../../../hooks/tasks/board'
 import { GUTTER } from '../../../theme/tokens'
-import { useTheme } from '../../../theme/useTheme'
 import { BoardCard } from './BoardCard'
 import type { BoardViewport } from './BoardViewport'
 import { BOARD_PADDING, type Drag, getCardShifts } from './geometry'
@@ -25,7 +24,14 @@ interface BoardColumnProps {
   refetch: () => Promise<unknown>
 }
 
-export function BoardColumn({ column, columnIndex, drag, viewport, ...props }: BoardColumnProps) {
+export function BoardColumn({
+  column,
+  columnIndex,
+  paging,
+  drag,
+  viewport,
+  ...props
+}: BoardColumnProps) {
   const { t } = useTranslation()
   const bottomInset = useBottomInset()
   const refreshControl = useRefreshControl(props.refetch)
@@ -66,7 +72,7 @@ export function BoardColumn({ column, columnIndex, drag, viewport, ...props }: B
           renderItem={({ item, index }) => (
             <BoardCard task={item} shift={shifts?.[index]} isLifted={item.id === drag?.task.id} />
           )}
-          onEndReached={props.paging.loadMore}
+          onEndReached={paging.loadMore}
           refreshControl={refreshControl}
           scrollEnabled={!drag}
           showsVerticalScrollIndicator={false}
@@ -80,27 +86,17 @@ export function BoardColumn({ column, columnIndex, drag, viewport, ...props }: B
               </View>
             )
           }
-          ListFooterComponent={<PagingStatus paging={props.paging} />}
+          ListFooterComponent={
+            <View className="px-2">
+              <NextPageStatus
+                isLoading={paging.isLoading}
+                hasFailed={paging.hasFailed}
+                onRetry={paging.loadMore}
+              />
+            </View>
+          }
         />
       </View>
     </View>
   )
-}
-
-function PagingStatus({ paging }: { paging: ColumnPaging }) {
-  const { t } = useTranslation()
-  const { colors } = useTheme()
-  if (paging.isLoading) {
-    return (
-      <ActivityIndicator aria-label={t('common.loading')} color={colors.link} className="p-4" />
-    )
-  }
-  return paging.hasFailed ? (
-    <Button
-      label={t('states.retryNextPage')}
-      variant="secondary"
-      className="mx-2"
-      onPress={paging.loadMore}
-    />
-  ) : null
 }
