@@ -13,7 +13,7 @@ import { fakeServer, matchPath } from '../support/fakeServer'
 
 export const CHANNEL_ID = 'channel-1'
 export const SELF = { id: 'membership-of-user-1', name: 'Maria Bell', photoUrl: null }
-export const OMAR = { id: 'membership-of-omar', name: 'Omar Reyes', photoUrl: null }
+const OMAR = { id: 'membership-of-omar', name: 'Omar Reyes', photoUrl: null }
 
 const CHANGES_PAGE_SIZE = 100
 

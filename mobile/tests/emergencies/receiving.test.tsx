@@ -148,3 +148,16 @@ test.each([
 
   expect(screen.queryAllByText('CPR')).toHaveLength(expectedCount)
 })
+
+test('a long list of recipients grows by a page at each tap', async () => {
+  const recipients = Array.from({ length: 60 }, (_value, index) =>
+    buildRecipient({ person: { id: `member-${index}`, name: `Person ${index}`, photoUrl: null } }),
+  )
+  const services = await renderEmergencyApp({ active: [buildEmergency()] })
+  await emitChange(services, buildEmergency({ revision: 2, recipients }))
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show 50 more' }))
+
+  expect(screen.getAllByText(/^Person /)).toHaveLength(54)
+  expect(screen.getByRole('button', { name: 'Show 6 more' })).toBeOnTheScreen()
+})

@@ -59,7 +59,7 @@ export const emergencies = {
   protocols: 'Emergency protocols',
   dispatcher: 'Tell the dispatcher',
   seenBy: 'Seen by {{seenCount}} of {{totalCount}}',
-  showAll: 'Show all {{count}}',
+  showMore: 'Show {{count}} more',
   recipientStates: {
     responding: 'Responding',
     acknowledged: 'Holding post',

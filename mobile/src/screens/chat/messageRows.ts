@@ -1,4 +1,5 @@
-import { isSameDay } from 'date-fns/isSameDay'
+import { endOfDay } from 'date-fns/endOfDay'
+import { startOfDay } from 'date-fns/startOfDay'
 
 import type { MessageRead } from '../../api/generated/types.gen'
 import type { PendingEntry } from '../../hooks/chat/messages'
@@ -33,20 +34,21 @@ export function buildMessageRows(
   const firstUnread =
     isUnreadStartLoaded && messages.find((message) => wasUnreadOnOpening(message, context))
   const rows: MessageRowData[] = []
-  let previousTime = 0
+  // Numeric bounds, because this loop runs over every loaded message at each new one.
+  let day = getDayBounds(0)
 
   function separateDays(time: number, nextRowId: string): void {
-    if (!isSameDay(previousTime, time)) {
+    if (time < day.start || time > day.end) {
       rows.push({ id: `day:${nextRowId}`, content: formatMessageDay(time) })
+      day = getDayBounds(time)
     }
-    previousTime = time
   }
 
   for (const message of messages) {
     const sentTime = Date.parse(message.sentAt)
     // Whether the oldest loaded message starts its day is unknown until the page before it loads.
     if (rows.length === 0 && message.sequence > 1) {
-      previousTime = sentTime
+      day = getDayBounds(sentTime)
     }
     separateDays(sentTime, message.id)
     rows.push({
@@ -63,6 +65,10 @@ export function buildMessageRows(
     rows.push({ id: entry.id, content: entry })
   }
   return rows
+}
+
+function getDayBounds(time: number): { start: number; end: number } {
+  return { start: startOfDay(time).getTime(), end: endOfDay(time).getTime() }
 }
 
 function wasUnreadOnOpening(message: MessageRead, context: RowContext): boolean {

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -9,10 +10,13 @@ import { ListRow } from '../../components/ListRow'
 import { ActionSheet } from '../../components/overlays/ActionSheet'
 import { useCreateCheckIn, useDeleteCheckIn } from '../../hooks/duty'
 import { useMembership } from '../../hooks/useMembership'
+import { useIsNarrow } from '../../theme/fontScale'
 import { callPhoneNumber } from '../../utils/phoneCalls'
 import { joinDetails } from '../../utils/text'
 import { formatTime, formatTimeRange } from '../../utils/wallTime'
 import { CallPersonButton } from './CallPersonButton'
+
+const MIN_INLINE_BUTTON_WIDTH = 350
 
 interface DutyRosterRowProps {
   entry: DutyRosterEntryRead
@@ -21,6 +25,7 @@ interface DutyRosterRowProps {
 
 export function DutyRosterRow({ entry, showsCampus }: DutyRosterRowProps) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow(MIN_INLINE_BUTTON_WIDTH)
   const createCheckIn = useCreateCheckIn()
   const deleteCheckIn = useDeleteCheckIn()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
@@ -28,6 +33,18 @@ export function DutyRosterRow({ entry, showsCampus }: DutyRosterRowProps) {
   const phone = useMembership().id === person.id ? null : entry.phone
   const request = { path: { assignment_id: entry.assignmentId } }
   const post = joinDetails(entry.roleName, showsCampus && entry.campusName)
+  const checkInButton = entry.canCheckIn && (
+    <Button
+      label={t('duty.checkIn')}
+      accessibilityLabel={t('duty.checkInPerson', { name: person.name })}
+      variant="tinted"
+      isCompact
+      requiresConnection
+      className={clsx(isNarrow && 'mt-1.5 self-start')}
+      isBusy={createCheckIn.isPending}
+      onPress={() => createCheckIn.perform(request)}
+    />
+  )
 
   return (
     <>
@@ -36,25 +53,16 @@ export function DutyRosterRow({ entry, showsCampus }: DutyRosterRowProps) {
         title={person.name}
         subtitle={post}
         onPress={entry.canUndoCheckIn ? () => setIsMenuOpen(true) : undefined}
-        action={phone && <CallPersonButton name={person.name} phone={phone} />}
+        action={
+          phone ? <CallPersonButton name={person.name} phone={phone} /> : !isNarrow && checkInButton
+        }
       >
         <AppText variant="secondary" color={entry.checkedInAt ? 'success' : 'secondary'}>
           {entry.checkedInAt
             ? t('duty.checkedInAt', { time: formatTime(entry.checkedInAt) })
             : formatTimeRange(entry.startsAt, entry.endsAt)}
         </AppText>
-        {entry.canCheckIn && (
-          <Button
-            label={t('duty.checkIn')}
-            accessibilityLabel={t('duty.checkInPerson', { name: person.name })}
-            variant="tinted"
-            isCompact
-            requiresConnection
-            className="mt-1.5 self-start"
-            isBusy={createCheckIn.isPending}
-            onPress={() => createCheckIn.perform(request)}
-          />
-        )}
+        {isNarrow && checkInButton}
       </ListRow>
       <ActionSheet
         isVisible={isMenuOpen}

@@ -1,11 +1,12 @@
 import { clsx } from 'clsx'
 import { useTranslation } from 'react-i18next'
-import { Pressable, useWindowDimensions, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 
 import type { EmergencyType } from '../../api/generated/types.gen'
 import { zEmergencyType } from '../../api/generated/zod.gen'
 import { AppText } from '../../components/AppText'
 import { Icon } from '../../components/Icon'
+import { useIsNarrow } from '../../theme/fontScale'
 import { EMERGENCY_ICONS } from './presentation'
 
 // Below this width, at the user's text size, the longest label would break inside a word.
@@ -18,8 +19,7 @@ interface EmergencyTypePickerProps {
 
 export function EmergencyTypePicker({ value, onChange }: EmergencyTypePickerProps) {
   const { t } = useTranslation()
-  const { width, fontScale } = useWindowDimensions()
-  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH
+  const hasTwoColumns = !useIsNarrow(MIN_TWO_COLUMN_WIDTH)
   return (
     <View
       role="radiogroup"

@@ -6,7 +6,6 @@ import { RowGroup } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
 import { ListRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
-import { EmptyCard } from '../../components/states/EmptyView'
 import { usePrefetchTaskBoard } from '../../hooks/tasks/board'
 import { joinDetails } from '../../utils/text'
 import { buildDueBadge, countChecklistItems } from './taskText'
@@ -20,15 +19,18 @@ export function MyTasksSection({ home }: { home: HomeRead }) {
       title={t('tasks.myTasks')}
       action={{ label: t('tasks.board'), onPress: () => navigate('MainTabs', { screen: 'Tasks' }) }}
     >
-      {home.openTasks.length === 0 ? (
-        <EmptyCard message={t('tasks.noOwnTasks')} />
-      ) : (
-        <RowGroup>
-          {home.openTasks.map((task) => (
-            <OwnTaskRow key={task.id} task={task} />
-          ))}
-        </RowGroup>
-      )}
+      <RowGroup>
+        {home.openTasks.length === 0 && (
+          <ListRow
+            leading={<IconTile icon="checkbox-outline" tone="neutral" />}
+            title={t('tasks.noOwnTasksTitle')}
+            subtitle={t('tasks.noOwnTasksMessage')}
+          />
+        )}
+        {home.openTasks.map((task) => (
+          <OwnTaskRow key={task.id} task={task} />
+        ))}
+      </RowGroup>
     </Section>
   )
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { SubjectSummaryRead } from '../../api/generated/types.gen'
 import { AppText } from '../../components/AppText'
+import { BadgeRow } from '../../components/Badge'
 import { Card } from '../../components/Card'
 import { Icon } from '../../components/Icon'
 import { ListRow } from '../../components/ListRow'
@@ -38,12 +39,12 @@ export function SubjectRow({ subject, onPhotoError, ...row }: SubjectRowProps) {
           </View>
         }
       >
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
+        <BadgeRow>
           <RiskBadge riskLevel={subject.riskLevel} />
           <AppText variant="caption">
             {t('watchlist.updated', { date: formatDate(subject.updatedAt) })}
           </AppText>
-        </View>
+        </BadgeRow>
       </ListRow>
     </Card>
   )

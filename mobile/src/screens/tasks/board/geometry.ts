@@ -5,7 +5,7 @@ import {
   type PendingMove,
 } from '../../../services/tasks/columns'
 
-export const COLUMN_COUNT = 3
+const COLUMN_COUNT = 3
 /** The space around the columns, and between a column's edge and its cards. */
 export const BOARD_PADDING = 8
 export const CARD_GAP = 10
