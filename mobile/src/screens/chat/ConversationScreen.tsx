@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
 
 import type { ChannelRead } from '../../api/generated/types.gen'
 import { IconButton } from '../../components/IconButton'
+import { KeyboardScrollView } from '../../components/layouts/KeyboardScrollView'
 import { QueryGate } from '../../components/layouts/QueryGate'
 import { ScreenFrame } from '../../components/layouts/ScreenFrame'
 import { Notice } from '../../components/Notice'
@@ -15,6 +15,7 @@ import { useConversation, usePendingMessages } from '../../hooks/chat/messages'
 import { useReadMarker } from '../../hooks/chat/useReadMarker'
 import { useMembership } from '../../hooks/useMembership'
 import type { ScreenProps } from '../../navigation/types'
+import { GUTTER } from '../../theme/tokens'
 import { Composer } from './Composer'
 import { MessageList } from './MessageList'
 import { buildMessageRows, type RowContext } from './messageRows'
@@ -86,7 +87,7 @@ function ConversationView({ channel }: { channel: ChannelRead }) {
           handlers={handlers}
         />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-4">
+        <KeyboardScrollView contentContainerStyle={{ padding: GUTTER }}>
           <QueryView query={query}>
             {() => (
               <EmptyView
@@ -96,7 +97,7 @@ function ConversationView({ channel }: { channel: ChannelRead }) {
               />
             )}
           </QueryView>
-        </ScrollView>
+        </KeyboardScrollView>
       )}
       {overlays}
     </ScreenFrame>

@@ -1,12 +1,13 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
 
 import type { ResourceFileRead } from '../../api/generated/types.gen'
+import { KeyboardScrollView } from '../../components/layouts/KeyboardScrollView'
 import { EmptyView } from '../../components/states/EmptyView'
 import { QueryView } from '../../components/states/QueryView'
 import { useDeviceServices } from '../../device/DeviceServices'
 import { usePdf } from '../../hooks/resources'
+import { GUTTER } from '../../theme/tokens'
 import { openWebLink } from '../../utils/webLinks'
 
 /** Fills the screen, because the viewer scrolls and zooms by itself. */
@@ -28,7 +29,7 @@ export function PdfContent({ file }: { file: ResourceFileRead }) {
     )
   }
   return (
-    <ScrollView contentContainerClassName="p-4">
+    <KeyboardScrollView contentContainerStyle={{ padding: GUTTER }}>
       <QueryView query={query} skeletonShape="detail">
         {(uri) => (
           <EmptyView
@@ -45,6 +46,6 @@ export function PdfContent({ file }: { file: ResourceFileRead }) {
           />
         )}
       </QueryView>
-    </ScrollView>
+    </KeyboardScrollView>
   )
 }
