@@ -63,6 +63,21 @@ export function useAppForm<Input extends FieldValues, Output>(
   return useForm({ defaultValues, resolver: createResolver(schema) })
 }
 
+/**
+ * A form that sends all of a record's fields. It may open on a cached copy, so the fields that the
+ * user has not edited follow `savedValues`, and saving cannot undo another person's change to them.
+ */
+export function useRecordForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  savedValues: NoInfer<Input>,
+): UseFormReturn<Input, unknown, Output> {
+  return useForm({
+    values: savedValues,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+    resolver: createResolver(schema),
+  })
+}
+
 /** The id of the record that a form creates. It outlives a retry, so the server creates one. */
 export function useNewRecordId(): string {
   const [id] = useState(() => randomUUID())

@@ -18,8 +18,9 @@ export async function discardSecretsOfEarlierInstall({ device }: Dependencies): 
 
 /** Deletes the phone's copies of the server's data. Screens that are open fetch theirs again. */
 export async function wipeCache({ device, queryClient, storage }: Dependencies): Promise<void> {
-  queryClient.removeQueries({ type: 'inactive' })
+  // Reset before removal: an open list keeps its previous query, as the source of placeholder rows.
   void queryClient.resetQueries()
+  queryClient.removeQueries({ type: 'inactive' })
   device.fileStore.deleteTemporaryFiles()
   await Promise.all([storage.cache.clear(), device.fileStore.clearArea('downloads')])
 }

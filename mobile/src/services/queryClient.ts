@@ -1,4 +1,10 @@
-import { type InfiniteData, onlineManager, type Query, QueryClient } from '@tanstack/react-query'
+import {
+  type InfiniteData,
+  onlineManager,
+  type Query,
+  QueryClient,
+  type QueryFilters,
+} from '@tanstack/react-query'
 
 import { getErrorCode, isTransientError } from '../api/errors'
 import type { Topic } from '../api/generated/types.gen'
@@ -8,6 +14,8 @@ const STALE_TIME_MS = 60_000
 // How long the data of a closed screen stays in memory, so that the screen reopens with it.
 const QUERY_LIFETIME_MS = 24 * 60 * 60_000
 const MAX_RETRY_COUNT = 2
+// The socket stays connected while the server's database is down, so no event reports its return.
+const FAILED_QUERY_INTERVAL_MS = 10_000
 // A finished mutation holds what the user typed, so it is dropped soon.
 const MUTATION_LIFETIME_MS = 1000
 
@@ -17,10 +25,8 @@ export function createQueryClient(): QueryClient {
       queries: {
         staleTime: STALE_TIME_MS,
         gcTime: QUERY_LIFETIME_MS,
-        retry: (failureCount, error) =>
-          failureCount < MAX_RETRY_COUNT &&
-          isTransientError(error) &&
-          getErrorCode(error) !== 'unauthenticated',
+        retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isRetryable(error),
+        refetchInterval: ({ state }) => isRetryable(state.error) && FAILED_QUERY_INTERVAL_MS,
       },
       // A write fails at once when offline. Only the outbox sends anything later.
       mutations: { networkMode: 'always', gcTime: MUTATION_LIFETIME_MS },
@@ -33,6 +39,10 @@ export function createQueryClient(): QueryClient {
     }
   })
   return queryClient
+}
+
+function isRetryable(error: unknown): boolean {
+  return isTransientError(error) && getErrorCode(error) !== 'unauthenticated'
 }
 
 /** A refetch requests each cached page in turn, but a list that reopens shows only its top. */
@@ -53,18 +63,28 @@ export async function invalidateMatching(
     type: 'active',
     predicate: (query) => query.state.data === undefined && predicate(query),
   })
-  queryClient
-    .getQueryCache()
-    .findAll({ type: 'inactive', fetchStatus: 'fetching', predicate })
-    .forEach((query) => void invalidateAfterFetch(queryClient, query))
+  // A prefetch is left to fill the offline cache.
+  invalidateAfterFetch(queryClient, { type: 'inactive', fetchStatus: 'fetching', predicate })
   await waitWhileOnline(queryClient.invalidateQueries({ predicate }))
 }
 
-/** A prefetch is left to fill the offline cache, but its response would mark `query` as fresh. */
-async function invalidateAfterFetch(queryClient: QueryClient, query: Query): Promise<void> {
-  // While a query is fetching, `fetch` returns the request that is in flight.
-  await Promise.allSettled([query.fetch()])
-  await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true })
+/**
+ * Invalidates each query once its request in flight has ended, since that response may predate the
+ * change. It cancels nothing, so frequent events cannot keep a query from loading on a slow signal.
+ */
+export function invalidateAfterFetch(queryClient: QueryClient, filters: QueryFilters): void {
+  async function invalidateQuery(query: Query): Promise<void> {
+    if (query.state.fetchStatus === 'fetching') {
+      // While a query is fetching, `fetch` returns the request that is in flight.
+      await Promise.allSettled([query.fetch()])
+    }
+    const { queryKey } = query
+    await queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false })
+  }
+
+  for (const query of queryClient.getQueryCache().findAll(filters)) {
+    void invalidateQuery(query)
+  }
 }
 
 /** A refetch that loses the connection pauses until it returns, which no caller should wait for. */

@@ -1,4 +1,5 @@
-import { dehydrate } from '@tanstack/react-query'
+import { dehydrate, QueryObserver } from '@tanstack/react-query'
+import { waitFor } from '@testing-library/react-native'
 
 import type { AppServices } from '../../src/services/appServices'
 import {
@@ -15,6 +16,7 @@ import {
   loadOlderMessages,
   removeOtherConversations,
 } from '../../src/services/chat/conversationCache'
+import { fakeServer, matchPath } from '../support/fakeServer'
 import { launchServices, signIn } from '../support/services'
 import { buildMessage, CHANNEL_ID, FakeChatServer, SELF } from './fakeChatServer'
 
@@ -50,6 +52,25 @@ test('a message after a gap does not move the cursor past the gap', async () => 
   applyMessageToConversation(queryClient, laterMessage)
 
   expect((await syncConversation(services)).messages).toEqual(server.messages)
+})
+
+test('a message that arrives during a prefetch shows in the conversation that then opens', async () => {
+  const server = new FakeChatServer()
+  const services = await signIn(await launchServices())
+  const { queryClient } = services
+  const options = buildConversationOptions(services, CHANNEL_ID)
+  server.connect(services)
+  fakeServer
+    .onGet(matchPath(`/channels/${CHANNEL_ID}/messages`))
+    .reply(200, { items: [], nextCursor: null, revision: 0 })
+
+  void queryClient.prefetchQuery(options)
+  applyMessageToConversation(queryClient, server.addMessage())
+  const observer = new QueryObserver(queryClient, options)
+  const unsubscribe = observer.subscribe(() => {})
+
+  await waitFor(() => expect(observer.getCurrentResult().data?.messages).toEqual(server.messages))
+  unsubscribe()
 })
 
 test('a conversation that is far behind restarts from the newest page', async () => {

@@ -1,7 +1,7 @@
 import { InfiniteQueryObserver, onlineManager, QueryObserver } from '@tanstack/react-query'
 import { waitFor } from '@testing-library/react-native'
 
-import { CodedError } from '../../src/api/errors'
+import { CodedError, type ErrorCode } from '../../src/api/errors'
 import { invalidateTopics } from '../../src/services/queryClient'
 import { launchServices } from '../support/services'
 
@@ -24,6 +24,29 @@ test('invalidateTopics resolves when its refetch loses the connection', async ()
 
   expect(observer.getCurrentResult()).toMatchObject({ data: 'cached', isStale: true })
   unsubscribe()
+})
+
+describe('an open query whose request failed', () => {
+  afterEach(() => jest.useRealTimers())
+
+  async function countRequestsInOneMinute(code: ErrorCode): Promise<number> {
+    const { queryClient } = await launchServices()
+    jest.useFakeTimers()
+    const queryFn = jest.fn().mockRejectedValueOnce(new CodedError(code)).mockResolvedValue('data')
+    const observer = new QueryObserver(queryClient, { queryKey: ['list'], queryFn })
+    const unsubscribe = observer.subscribe(() => {})
+    await jest.advanceTimersByTimeAsync(60_000)
+    unsubscribe()
+    return queryFn.mock.calls.length
+  }
+
+  test('is repeated until the server has recovered', async () => {
+    expect(await countRequestsInOneMinute('unavailable')).toBe(2)
+  })
+
+  test('is not repeated after a refusal', async () => {
+    expect(await countRequestsInOneMinute('forbidden')).toBe(1)
+  })
 })
 
 /** Starts a prefetch whose response predates a change, and reports the change while it is in flight. */

@@ -4,6 +4,7 @@ import { waitFor } from '@testing-library/react-native'
 import type { FakeState } from '../../dev/fakes'
 import { listCampuses } from '../../src/api/generated/sdk.gen'
 import type { AccountRead } from '../../src/api/generated/types.gen'
+import type { SessionService } from '../../src/services/session'
 import { watchSession } from '../../src/services/sessionMonitor'
 import { requestConfirmation } from '../../src/stores/confirmationStore'
 import { useSessionStore } from '../../src/stores/sessionStore'
@@ -131,6 +132,26 @@ test('a role change wipes only the cache', async () => {
   await session.applyAccount(buildAccount('member'))
 
   expect(await readStoredData()).toEqual([null, 'unsent'])
+})
+
+test.each<[string, (session: SessionService) => Promise<void>]>([
+  ['a sign-out', (session) => session.signOut()],
+  ['a role change', (session) => session.applyAccount(buildAccount('member'))],
+  [
+    'a sharing change',
+    (session) => {
+      const account = buildAccount('leader')
+      account.membership!.church.shareReportsTeamWide = true
+      return session.applyAccount(account)
+    },
+  ],
+])('%s removes the queries of closed screens from memory', async (_name, changeAccess) => {
+  const { queryClient, session } = await launchWithStoredData()
+  queryClient.setQueryData(['report'], 'cached')
+
+  await changeAccess(session)
+
+  expect(queryClient.getQueryCache().getAll()).toEqual([])
 })
 
 test('an account that is being stored does not undo an expiry', async () => {

@@ -4,7 +4,6 @@ import { applyChannelState, applyMessage } from '../../services/chat/channelCach
 import {
   buildConversationOptions,
   getConversation,
-  refreshConversations,
   removeOtherConversations,
 } from '../../services/chat/conversationCache'
 import { useAppServices } from '../useAppServices'
@@ -25,7 +24,6 @@ export function useChatListener(): void {
   useSocketEvent('message:new', (message) => applyMessage(queryClient, message, membership.id))
   useSocketEvent('message:deleted', (message) => applyMessage(queryClient, message, membership.id))
   useSocketEvent('unread', (state) => applyChannelState(queryClient, state))
-  useSocketEvent('connect', () => refreshConversations(queryClient))
 
   useEffect(() => {
     if (!channels) {

@@ -24,7 +24,8 @@ export function useReports(tab: IncidentTab, filters: IncidentFilters) {
     ...listIncidentsInfiniteOptions({ query: { tab, ...filters } }),
     ...buildPagingOptions<IncidentSummaryRead>(),
     ...(!isFiltered && PERSISTED),
-    enabled: tab !== 'drafts',
+    // Placeholder rows would outlive a loss of access, and show again on the next tab.
+    ...(tab === 'drafts' && { enabled: false, placeholderData: undefined }),
   })
 }
 

@@ -60,6 +60,8 @@ function usePagedColumn(column: TaskColumnRead, filter: TaskFilter) {
     ...buildPagingOptions<TaskRead>(),
     initialPageParam: request,
     enabled: isPaged,
+    // Pages from an earlier visit would replace the board's newer cards.
+    gcTime: 0,
   })
 
   function loadMore(): void {

@@ -3,8 +3,8 @@ import type { QueryClient } from '@tanstack/react-query'
 
 import { listChannelsQueryKey } from '../../api/generated/@tanstack/react-query.gen'
 import type { ChannelRead, MessageRead } from '../../api/generated/types.gen'
+import { invalidateAfterFetch } from '../queryClient'
 import { applyMessageToConversation } from './conversationCache'
-import { refetchAfterEvent } from './refetchAfterEvent'
 
 const MAX_UNREAD_COUNT = 100
 
@@ -63,6 +63,6 @@ function updateChannel(
     )
   }
   if (!updated || fetchStatus === 'fetching') {
-    void refetchAfterEvent(queryClient, queryKey)
+    invalidateAfterFetch(queryClient, { queryKey })
   }
 }

@@ -5,6 +5,7 @@ import { listMessages } from '../../api/generated/sdk.gen'
 import type { MessageRead } from '../../api/generated/types.gen'
 import { emitClientEvent } from '../../api/socket'
 import type { AppServices } from '../appServices'
+import { invalidateAfterFetch } from '../queryClient'
 import { PERSISTED } from '../queryPersistence'
 import {
   type Conversation,
@@ -14,7 +15,6 @@ import {
   mergeMessages,
   prependPage,
 } from './conversation'
-import { refetchAfterEvent } from './refetchAfterEvent'
 
 type Dependencies = Pick<AppServices, 'queryClient' | 'socket'>
 
@@ -46,9 +46,8 @@ export function buildConversationOptions(services: Dependencies, channelId: stri
   })
 }
 
-/** Catches up the open conversations, or only the one of `channelId`. */
-export function refreshConversations(queryClient: QueryClient, channelId?: string): void {
-  void refetchAfterEvent(queryClient, channelId ? [LOADED_KEY, channelId] : [LOADED_KEY])
+function refreshConversation(queryClient: QueryClient, channelId: string): void {
+  invalidateAfterFetch(queryClient, { queryKey: [LOADED_KEY, channelId] })
 }
 
 export function applyMessageToConversation(queryClient: QueryClient, message: MessageRead): void {
@@ -56,7 +55,7 @@ export function applyMessageToConversation(queryClient: QueryClient, message: Me
     mergeLiveMessage(current, message),
   )
   if (!conversation || conversation.revision < message.revision) {
-    refreshConversations(queryClient, message.channelId)
+    refreshConversation(queryClient, message.channelId)
   }
 }
 
@@ -73,7 +72,7 @@ export async function loadOlderMessages(
   if (current && current.firstSequence === firstSequence) {
     storeConversation(queryClient, channelId, prependPage(current, page))
     if (page.revision < current.revision) {
-      refreshConversations(queryClient, channelId)
+      refreshConversation(queryClient, channelId)
     }
   }
 }
