@@ -49,7 +49,7 @@ test('filing a report', async ({ signInAs }) => {
   await phone.expectText('Saves as you type')
   await captureScreen(phone, 'incident-form')
   await phone.tap('Review report')
-  await phone.expectText('This is needed.')
+  await phone.expectText('Choose one.')
   await captureScreen(phone, 'incident-form-invalid')
 
   await fillReport(phone)

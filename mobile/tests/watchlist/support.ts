@@ -5,6 +5,7 @@ import { AppState } from 'react-native'
 import type { FakeState } from '../../dev/fakes'
 import type { SubjectRead } from '../../src/api/generated/types.gen'
 import type { DeviceServices } from '../../src/device/DeviceServices'
+import type { ScreenProps } from '../../src/navigation/types'
 import { WatchlistStack } from '../../src/screens/watchlist/WatchlistStack'
 import type { AppServices } from '../../src/services/appServices'
 import { buildAccount } from '../support/accounts'
@@ -47,12 +48,13 @@ export function emitAppStateEvent(eventType: string, state?: string): void {
 export async function openWatchlist(
   state: FakeState = {},
   device: Partial<DeviceServices> = {},
+  params?: ScreenProps<'Watchlist'>['route']['params'],
 ): Promise<AppServices> {
   const services = await signIn(await launchServices(state, device), buildAccount('leader'))
   const items = [{ ...SUBJECT, photoUrl: SUBJECT.photos[0].url }]
   fakeServer.onGet(matchPath('/watchlist/subjects')).reply(200, { items, nextCursor: null })
   fakeServer.onGet(matchPath(`/watchlist/subjects/${SUBJECT.id}`)).reply(200, SUBJECT)
-  renderScreen(services, WatchlistStack)
+  renderScreen(services, WatchlistStack, params)
   return services
 }
 

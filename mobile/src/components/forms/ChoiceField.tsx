@@ -1,4 +1,5 @@
 import { type FieldValues, useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Chip } from '../Chip'
@@ -22,11 +23,14 @@ export function ChoiceField<Values extends FieldValues>({
   options,
   isMultiple,
 }: ChoiceFieldProps<Values>) {
+  const { t } = useTranslation()
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name })
   const selectedValues: ChoiceValue[] = isMultiple ? (value ?? []) : [value]
+  const isChoiceMissing = !isMultiple && !options.some((option) => option.value === value)
+  const errorMessage = error && isChoiceMissing ? t('forms.chooseOne') : error?.message
 
   function chooseValue(chosenValue: ChoiceValue): void {
     if (!isMultiple) {
@@ -39,7 +43,7 @@ export function ChoiceField<Values extends FieldValues>({
   }
 
   return (
-    <Field label={label} hint={hint} error={error?.message} focusRef={ref}>
+    <Field label={label} hint={hint} error={errorMessage} focusRef={ref}>
       <View
         role={isMultiple ? 'group' : 'radiogroup'}
         aria-label={label}

@@ -78,6 +78,7 @@ export const forms = {
   discardMessage: 'What you entered here will be lost.',
   keepEditing: 'Keep editing',
   offline: 'You’re offline. You can save once you’re back.',
+  chooseOne: 'Choose one.',
   invalid: 'Check this for a typing mistake.',
   invalidEmail: 'Enter an e-mail address, like name@example.org.',
   required: 'This is needed.',

@@ -24,6 +24,10 @@ export const watchlist = {
   auditNote: 'Leaders only. Every view is recorded.',
   add: 'Add entry',
   empty: {
+    others: {
+      title: 'No other entries',
+      message: 'Add an entry if this report is about someone else.',
+    },
     active: {
       title: 'Nobody on the watchlist',
       message: 'Add a person of concern so that leaders at every campus know what to look for.',

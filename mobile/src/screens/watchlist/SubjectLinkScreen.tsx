@@ -54,6 +54,7 @@ export function SubjectLinkScreen({ navigation, route }: WatchlistScreenProps<'S
         <SubjectList
           title={t('watchlist.link.action')}
           status="active"
+          excludedSubjectId={subject?.id}
           onSelect={saveLink}
           isDisabled={linkSubject.isPending || unlinkSubject.isPending}
           header={

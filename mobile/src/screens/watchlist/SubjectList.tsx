@@ -18,13 +18,24 @@ interface SubjectListProps {
   header: ReactNode
   onSelect: (subjectId: string) => void
   isDisabled?: boolean
+  /** The subject that `header` already shows. */
+  excludedSubjectId?: string
 }
 
-export function SubjectList({ title, status, header, onSelect, isDisabled }: SubjectListProps) {
+export function SubjectList({
+  title,
+  status,
+  header,
+  onSelect,
+  isDisabled,
+  excludedSubjectId,
+}: SubjectListProps) {
   const { t } = useTranslation()
   const { navigate } = useWatchlistNavigation()
   const { text, setText, search } = useSearchText()
   const query = useSubjects(search, status)
+  const subjects = query.data?.filter(({ id }) => id !== excludedSubjectId)
+  const emptyState = excludedSubjectId ? 'others' : status
   const openForm = () => navigate('SubjectForm')
 
   return (
@@ -38,7 +49,7 @@ export function SubjectList({ title, status, header, onSelect, isDisabled }: Sub
           onPress={openForm}
         />
       }
-      query={query}
+      query={{ ...query, data: subjects }}
       header={
         <>
           {header}
@@ -59,8 +70,8 @@ export function SubjectList({ title, status, header, onSelect, isDisabled }: Sub
         ) : (
           <EmptyView
             icon={status === 'active' ? 'eye-outline' : 'archive-outline'}
-            title={t(`watchlist.empty.${status}.title`)}
-            message={t(`watchlist.empty.${status}.message`)}
+            title={t(`watchlist.empty.${emptyState}.title`)}
+            message={t(`watchlist.empty.${emptyState}.message`)}
             action={
               status === 'active' && { label: t('watchlist.add'), icon: 'add', onPress: openForm }
             }
