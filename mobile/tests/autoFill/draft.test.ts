@@ -5,7 +5,8 @@ import {
   fillSlot,
   listAssignments,
 } from '../../src/screens/autoFill/draft'
-import { buildCandidate, buildProposal, buildShift, buildTeammate } from './proposals'
+import { buildCandidate } from '../schedule/factories'
+import { buildProposal, buildShift, buildTeammate } from './proposals'
 
 const medical = buildShift('Medical', ['Maria'])
 const lobby = buildShift('Lobby', [])

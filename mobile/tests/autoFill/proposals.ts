@@ -1,26 +1,11 @@
 import type {
   AutoFillProposalRead,
-  CandidateRead,
   ProposedShiftRead,
   TeammateRead,
 } from '../../src/api/generated/types.gen'
 
 export function buildTeammate(name: string): TeammateRead {
   return { id: name, name, photoUrl: null, hasJoined: true }
-}
-
-export function buildCandidate(name: string, overrides?: Partial<CandidateRead>): CandidateRead {
-  return {
-    ...buildTeammate(name),
-    isBestFit: true,
-    isOfCampus: true,
-    hasDeclined: false,
-    lastServedOn: null,
-    monthShiftCount: 0,
-    accolades: [],
-    warnings: [],
-    ...overrides,
-  }
 }
 
 export function buildShift(id: string, names: string[], day = '2027-01-17'): ProposedShiftRead {

@@ -69,7 +69,7 @@ export function buildEvent(overrides: Partial<EventRead> = {}): EventRead {
   return { ...EVENT_BASE, repeat: null, hasEnded: false, editScopes: [], shifts: [], ...overrides }
 }
 
-export function buildCandidate(name: string, overrides: Partial<CandidateRead>): CandidateRead {
+export function buildCandidate(name: string, overrides?: Partial<CandidateRead>): CandidateRead {
   return {
     ...buildPerson(name),
     hasJoined: true,
