@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { readAnnouncementQueryKey } from '../../src/api/generated/@tanstack/react-query.gen'
 import { AnnouncementFormScreen } from '../../src/screens/announcements/AnnouncementFormScreen'
 import { buildAccount } from '../support/accounts'
 import { fakeServer, matchPath } from '../support/fakeServer'
@@ -42,4 +43,26 @@ test('text that changed after a lost reply is saved as an edit', async () => {
   await postAgain()
 
   expect(JSON.parse(fakeServer.history.put[0].data).body).toBe('Use channel 4.')
+})
+
+test('an edit that starts from a cached copy keeps a newer change to another field', async () => {
+  const services = await signIn(await launchServices(), buildAccount('leader'))
+  const cached = { ...CONTENT, id: 'announcement-1' }
+  const queryKey = readAnnouncementQueryKey({ path: { announcement_id: cached.id } })
+  services.queryClient.setQueryData(queryKey, cached, { updatedAt: 1 })
+  fakeServer.onGet(matchPath('/campuses')).reply(200, [])
+  fakeServer.onGet(/announcements/).reply(200, { ...cached, body: 'Use channel 4.' })
+  fakeServer.onPut(/announcements/).reply(200, {})
+  renderScreen(services, AnnouncementFormScreen, { announcementId: cached.id })
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'New radios')
+  await screen.findByDisplayValue('Use channel 4.')
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }))
+
+  await waitFor(() => expect(fakeServer.history.put).toHaveLength(1))
+  expect(JSON.parse(fakeServer.history.put[0].data)).toMatchObject({
+    title: 'New radios',
+    body: 'Use channel 4.',
+  })
+  await screen.findByText('Announcement saved')
 })

@@ -18,7 +18,7 @@ import {
   useDeleteAccolade,
   useUpdateAccolade,
 } from '../../hooks/accolades'
-import { useAppForm, useNewRecordId } from '../../hooks/useAppForm'
+import { useNewRecordId, useRecordForm } from '../../hooks/useAppForm'
 import type { ScreenProps } from '../../navigation/types'
 import { requestConfirmation } from '../../stores/confirmationStore'
 import { showSuccessToast } from '../../utils/toasts'
@@ -49,7 +49,7 @@ function AccoladeForm({ accolade }: { accolade: AccoladeRead | undefined }) {
   const createAccolade = useCreateAccolade()
   const updateAccolade = useUpdateAccolade()
   const deleteAccolade = useDeleteAccolade()
-  const form = useAppForm(accoladeSchema, {
+  const form = useRecordForm(accoladeSchema, {
     name: accolade?.name ?? '',
     hasExpiry: Boolean(accolade?.expiresMonths),
     months: String(accolade?.expiresMonths ?? DEFAULT_EXPIRES_MONTHS),

@@ -14,7 +14,7 @@ import {
   useUpdateAnnouncement,
 } from '../../hooks/announcements'
 import { useCampusOptions } from '../../hooks/campuses'
-import { useAppForm, useNewRecordId } from '../../hooks/useAppForm'
+import { useNewRecordId, useRecordForm } from '../../hooks/useAppForm'
 import { useMembership } from '../../hooks/useMembership'
 import type { ScreenProps } from '../../navigation/types'
 import { showSuccessToast } from '../../utils/toasts'
@@ -40,7 +40,7 @@ function AnnouncementForm({ announcement }: { announcement?: AnnouncementRead })
   const createAnnouncement = useCreateAnnouncement()
   const updateAnnouncement = useUpdateAnnouncement()
   const campusOptions = useCampusOptions([announcement?.campusId])
-  const form = useAppForm(zAnnouncementUpdate, {
+  const form = useRecordForm(zAnnouncementUpdate, {
     title: announcement?.title ?? '',
     body: announcement?.body ?? '',
     campusId: announcement?.campusId ?? null,

@@ -13,7 +13,7 @@ import { FormScaffold } from '../../components/layouts/FormScaffold'
 import { QueryGate } from '../../components/layouts/QueryGate'
 import { ToggleRow } from '../../components/ToggleRow'
 import { useAvailability, useUpdateServingPreference } from '../../hooks/availability'
-import { useAppForm } from '../../hooks/useAppForm'
+import { useRecordForm } from '../../hooks/useAppForm'
 import { showSuccessToast } from '../../utils/toasts'
 import { formatWeek, WEEKS } from './weeks'
 
@@ -38,7 +38,7 @@ export function ServingPreferenceScreen() {
 function PreferenceForm({ availability }: { availability: AvailabilityRead }) {
   const navigation = useNavigation()
   const updatePreference = useUpdateServingPreference()
-  const form = useAppForm(preferenceSchema, {
+  const form = useRecordForm(preferenceSchema, {
     weeks: availability.weeks,
     hasMaximum: availability.monthlyMaximum !== null,
     monthlyMaximum: availability.monthlyMaximum ?? DEFAULT_MONTHLY_MAXIMUM,

@@ -8,7 +8,7 @@ import { TextField } from '../../components/forms/TextField'
 import { FormScaffold } from '../../components/layouts/FormScaffold'
 import { QueryGate } from '../../components/layouts/QueryGate'
 import { useCampuses, useCreateCampus, useUpdateCampus } from '../../hooks/campuses'
-import { useAppForm, useNewRecordId } from '../../hooks/useAppForm'
+import { useNewRecordId, useRecordForm } from '../../hooks/useAppForm'
 import type { ScreenProps } from '../../navigation/types'
 import { showSuccessToast } from '../../utils/toasts'
 import { CampusArchiveControl } from './CampusArchiveControl'
@@ -33,7 +33,7 @@ function CampusForm({ title, campus }: { title: string; campus: CampusRead | und
   const navigation = useNavigation()
   const createCampus = useCreateCampus()
   const updateCampus = useUpdateCampus()
-  const form = useAppForm(zCampusCreate, {
+  const form = useRecordForm(zCampusCreate, {
     id: useNewRecordId(),
     name: campus?.name ?? '',
     address: campus?.address ?? '',

@@ -8,7 +8,7 @@ import { TextField } from '../../components/forms/TextField'
 import { FormScaffold } from '../../components/layouts/FormScaffold'
 import { QueryGate } from '../../components/layouts/QueryGate'
 import { useChannel, useRenameChannel } from '../../hooks/chat/channels'
-import { useAppForm } from '../../hooks/useAppForm'
+import { useRecordForm } from '../../hooks/useAppForm'
 import type { ScreenProps } from '../../navigation/types'
 
 export function RenameChannelScreen({ route }: ScreenProps<'RenameChannel'>) {
@@ -24,7 +24,7 @@ function ChannelNameForm({ channel }: { channel: ChannelRead }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const renameChannel = useRenameChannel()
-  const form = useAppForm(zChannelUpdate, { name: channel.name })
+  const form = useRecordForm(zChannelUpdate, { name: channel.name })
   return (
     <FormScaffold
       title={t('chat.renameChannel')}

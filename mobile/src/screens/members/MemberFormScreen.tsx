@@ -9,7 +9,7 @@ import { FormScaffold } from '../../components/layouts/FormScaffold'
 import { QueryGate } from '../../components/layouts/QueryGate'
 import { ListRow } from '../../components/ListRow'
 import { useMember, useUpdateMember } from '../../hooks/members'
-import { useAppForm } from '../../hooks/useAppForm'
+import { useRecordForm } from '../../hooks/useAppForm'
 import { useMembership } from '../../hooks/useMembership'
 import type { ScreenProps } from '../../navigation/types'
 import { requestConfirmation } from '../../stores/confirmationStore'
@@ -32,7 +32,7 @@ function MemberForm({ member }: { member: MemberRead }) {
   const navigation = useNavigation()
   const isSelf = useMembership().id === member.id
   const updateMember = useUpdateMember()
-  const form = useAppForm(SCHEMA, { role: member.role, campusIds: member.campusIds })
+  const form = useRecordForm(SCHEMA, { role: member.role, campusIds: member.campusIds })
 
   function confirmOwnDemotion(): Promise<boolean> {
     return requestConfirmation({

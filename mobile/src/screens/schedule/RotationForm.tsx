@@ -15,7 +15,7 @@ import { StepperField } from '../../components/forms/StepperField'
 import { FormScaffold } from '../../components/layouts/FormScaffold'
 import { Notice } from '../../components/Notice'
 import { useDeleteRotation, useSaveRotation } from '../../hooks/schedule/rotations'
-import { useAppForm } from '../../hooks/useAppForm'
+import { useRecordForm } from '../../hooks/useAppForm'
 import { requestConfirmation } from '../../stores/confirmationStore'
 import { showSuccessToast } from '../../utils/toasts'
 import { formatDay } from '../../utils/wallTime'
@@ -34,7 +34,7 @@ export function RotationForm({ event, shift, teammates }: RotationFormProps) {
   const navigation = useNavigation()
   const saveRotation = useSaveRotation()
   const deleteRotation = useDeleteRotation()
-  const form = useAppForm(zRotationUpdate, {
+  const form = useRecordForm(zRotationUpdate, {
     memberIds: listTurnOrder(shift),
     peoplePerTurn: Math.min(shift.rotation?.peoplePerTurn ?? 1, shift.slotCount),
   })

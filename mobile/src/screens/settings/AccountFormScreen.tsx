@@ -6,7 +6,7 @@ import { Card } from '../../components/Card'
 import { TextField } from '../../components/forms/TextField'
 import { FormScaffold } from '../../components/layouts/FormScaffold'
 import { useUpdateAccount } from '../../hooks/session'
-import { useAppForm } from '../../hooks/useAppForm'
+import { useRecordForm } from '../../hooks/useAppForm'
 import { useMembership } from '../../hooks/useMembership'
 import type { ScreenProps } from '../../navigation/types'
 import { showSuccessToast } from '../../utils/toasts'
@@ -15,7 +15,7 @@ export function AccountFormScreen({ navigation }: ScreenProps<'AccountForm'>) {
   const { t } = useTranslation()
   const { name, phone } = useMembership()
   const updateAccount = useUpdateAccount()
-  const form = useAppForm(zAccountUpdate, { displayName: name, phone })
+  const form = useRecordForm(zAccountUpdate, { displayName: name, phone })
 
   async function saveAccount(body: AccountUpdate): Promise<void> {
     await updateAccount.submit({ body })

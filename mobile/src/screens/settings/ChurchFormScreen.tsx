@@ -6,7 +6,7 @@ import { Card } from '../../components/Card'
 import { TextField } from '../../components/forms/TextField'
 import { FormScaffold } from '../../components/layouts/FormScaffold'
 import { useUpdateChurch } from '../../hooks/settings/organization'
-import { useAppForm } from '../../hooks/useAppForm'
+import { useRecordForm } from '../../hooks/useAppForm'
 import { useMembership } from '../../hooks/useMembership'
 import type { ScreenProps } from '../../navigation/types'
 import { showSuccessToast } from '../../utils/toasts'
@@ -17,7 +17,7 @@ export function ChurchFormScreen({ navigation }: ScreenProps<'ChurchForm'>) {
   const { t } = useTranslation()
   const { name, emergencyNumber } = useMembership().church
   const updateChurch = useUpdateChurch()
-  const form = useAppForm(CHURCH_SCHEMA, { name, emergencyNumber })
+  const form = useRecordForm(CHURCH_SCHEMA, { name, emergencyNumber })
 
   async function saveChurch(body: ChurchUpdate): Promise<void> {
     await updateChurch.submit({ body })
