@@ -32,6 +32,10 @@ beforeEach(async () => {
 })
 
 describe('the form, offline', () => {
+  // The autosave delay would otherwise end between two awaits, outside `act`.
+  beforeEach(() => jest.useFakeTimers())
+  afterEach(() => jest.useRealTimers())
+
   test('a sentence typed without leaving the field survives a restart', async () => {
     renderScreen(services, IncidentFormScreen)
     const field = await screen.findByLabelText('What happened')
