@@ -168,15 +168,14 @@ def _assign_people(
         days_ahead = (team.church.to_local(event.starts_at).date() - team.get_day(0)).days
         if days_ahead > 28 or (shift.role_name == ROTATED_ROLE and days_ahead >= 2):
             continue
+        # At any time of the week, the imminent event is the only one with people on duty.
+        is_current = get_now() < event.ends_at and event.starts_at < imminent.ends_at
+        if is_current and event.id != imminent.id:
+            continue
         person_count = min(shift.slot_count, 4)
         if days_ahead > 0 and (shift.role_name, shift.slot_count) == ("Medical", 2):
             person_count = 1
         is_unanswered = days_ahead > 14 or (days_ahead > 0 and shift.role_name == "Parking lot")
-        overlaps_imminent = (
-            event.id != imminent.id
-            and event.starts_at < imminent.ends_at
-            and imminent.starts_at < event.ends_at
-        )
         session.add_all(
             ShiftAssignment(
                 shift_id=shift.id,
@@ -185,5 +184,4 @@ def _assign_people(
                 assigned_by_id=team.people["omar"].id,
             )
             for name in islice(turn_orders[event.title, shift.role_name], person_count)
-            if not (overlaps_imminent and name in IMMINENT_PEOPLE)
         )
