@@ -12,8 +12,11 @@ ANDROID_METADATA = build_box(b"udta", build_box(b"\xa9xyz", LOCATION))
 SAMPLES = build_box(b"mdat", b"samples that spell udta and meta")
 
 
-def build_video(*, movie: bytes = b"", track: bytes = b"", trailer: bytes = b"") -> bytes:
+def build_video(
+    *, movie: bytes = b"", track: bytes = b"", media: bytes = b"", trailer: bytes = b""
+) -> bytes:
     """Each argument holds further boxes for that level of the file."""
-    track_box = build_box(b"trak", build_box(b"tkhd", b"rotation"), track)
+    media_box = build_box(b"mdia", build_box(b"mdhd", b"timescale"), media)
+    track_box = build_box(b"trak", build_box(b"tkhd", b"rotation"), media_box, track)
     movie_box = build_box(b"moov", build_box(b"mvhd", b"duration"), movie, track_box)
     return MP4_BYTES + SAMPLES + movie_box + trailer

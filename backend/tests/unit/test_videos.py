@@ -1,4 +1,5 @@
 import io
+from contextlib import suppress
 
 import pytest
 from hypothesis import given
@@ -18,6 +19,7 @@ METADATA_BOXES = {
         build_box(b"ilst", LOCATION),
     ),
     "xmp": build_box(b"uuid", bytes(16), b"<exif:GPSLatitude>41,52.9N</exif:GPSLatitude>"),
+    "replaced_movie_box": build_box(b"free", ANDROID_METADATA),
 }
 
 
@@ -27,7 +29,7 @@ def erase_metadata(content):
     return video.read()
 
 
-@pytest.mark.parametrize("level", ["movie", "track", "trailer"])
+@pytest.mark.parametrize("level", ["movie", "track", "media", "trailer"])
 @pytest.mark.parametrize("writer", METADATA_BOXES)
 def test_metadata_becomes_padding_and_nothing_else_changes(writer, level):
     metadata = METADATA_BOXES[writer]
@@ -52,13 +54,26 @@ def test_last_box_is_read_to_the_end_of_the_file(size):
     assert LOCATION not in erase_metadata(content)
 
 
+def test_container_may_end_with_four_zero_bytes():
+    assert LOCATION not in erase_metadata(build_video(track=ANDROID_METADATA + bytes(4)))
+
+
+@pytest.mark.parametrize(
+    "header", [(4).to_bytes(4) + b"mvhd", (1).to_bytes(4) + b"mvhd" + bytes(8)]
+)
+def test_box_smaller_than_its_header_is_refused(header):
+    with pytest.raises(UnsupportedFileError, match="smaller than its header"):
+        erase_metadata(build_video(movie=header + ANDROID_METADATA))
+
+
 def test_video_with_too_many_boxes_is_refused():
     with pytest.raises(UnsupportedFileError, match=f"{MAX_BOX_COUNT} boxes"):
-        erase_metadata(MP4_BYTES + build_box(b"free") * MAX_BOX_COUNT)
+        erase_metadata(MP4_BYTES + build_box(b"mdat") * MAX_BOX_COUNT)
 
 
 @given(st.lists(st.sampled_from([b"moov", b"udta", *(size.to_bytes(4) for size in (0, 1, 4, 12))])))
-def test_malformed_video_keeps_its_length(words):
+def test_malformed_video_is_refused_or_keeps_its_length(words):
     content = MP4_BYTES + b"".join(words)
 
-    assert len(erase_metadata(content)) == len(content)
+    with suppress(UnsupportedFileError):
+        assert len(erase_metadata(content)) == len(content)

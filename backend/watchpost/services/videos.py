@@ -8,10 +8,12 @@ from watchpost.services.images import UnsupportedFileError
 # Bounds the time of one file. A fragmented recording can have two boxes for each frame.
 MAX_BOX_COUNT = 500_000
 CHUNK_BYTES = 1024 * 1024
+HEADER_BYTES = 8
 
-_CONTAINER_TYPES = {b"moov", b"trak"}
-# Phones write a location to `udta` or `meta`, and editors copy it to XMP in `uuid`.
-_METADATA_TYPES = {b"udta", b"meta", b"uuid"}
+_CONTAINER_TYPES = {b"moov", b"trak", b"mdia"}
+# Phones write a location to `udta` or `meta`, and editors copy it to XMP in `uuid`. An editor
+# that appends a new `moov` may rename the previous one to `free` or `skip`, with its content.
+_METADATA_TYPES = {b"udta", b"meta", b"uuid", b"free", b"skip"}
 
 
 def erase_video_metadata(video: IO[bytes]) -> None:
@@ -36,7 +38,10 @@ def erase_video_metadata(video: IO[bytes]) -> None:
 
 
 def _read_box(video: IO[bytes], start: int, parent_end: int) -> tuple[bytes, int, int] | None:
-    """Return the box's type, payload offset and end offset, or None if no box is at `start`."""
+    """Return the box's type, payload offset and end offset, or None at the parent's end."""
+    # QuickTime may end a container with four zero bytes.
+    if parent_end - start < HEADER_BYTES:
+        return None
     video.seek(start)
     size, box_type = int.from_bytes(video.read(4)), video.read(4)
     if size == 1:
@@ -44,7 +49,10 @@ def _read_box(video: IO[bytes], start: int, parent_end: int) -> tuple[bytes, int
     elif size == 0:
         size = parent_end - start
     payload_start, end = video.tell(), min(start + size, parent_end)
-    return (box_type, payload_start, end) if start + 8 <= payload_start <= end else None
+    if end < payload_start:
+        # The following boxes cannot be located, so their metadata would remain.
+        raise UnsupportedFileError(f"The video's box at offset {start} is smaller than its header.")
+    return box_type, payload_start, end
 
 
 def _write_zeros(video: IO[bytes], start: int, end: int) -> None:
