@@ -146,6 +146,8 @@ class RosterProblemCode(StrEnum):
     # The status column marks the person as having left.
     INACTIVE = "inactive"
     INVALID_DATE = "invalid_date"
+    # Such as 27-06-30, in a file that is not known to put the day first.
+    AMBIGUOUS_YEAR = "ambiguous_year"
     GRANTED_IN_FUTURE = "granted_in_future"
     EXPIRES_BEFORE_GRANTED = "expires_before_granted"
 

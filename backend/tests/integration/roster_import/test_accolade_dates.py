@@ -109,6 +109,32 @@ async def test_contradicting_dates_do_not_settle_the_order(team):
     assert [question["code"] for question in preview["questions"]] == ["date_order"]
 
 
+@pytest.mark.parametrize("text", ["27-06-30", "27/6/30", "27.6.3", "27-06-30 9:00"])
+async def test_date_that_can_start_with_the_year_is_a_problem(team, text):
+    preview = await preview_roster(team.admin, build_roster("CPR expires", text))
+
+    (problem,) = preview["rows"][0]["problems"]
+    assert (problem["code"], problem["value"]) == ("ambiguous_year", text)
+
+
+async def test_date_that_can_start_with_the_year_does_not_settle_the_order(team):
+    preview = await preview_roster(team.admin, build_roster("CPR expires", "27-06-30", "03-04-28"))
+
+    assert [question["value"] for question in preview["questions"]] == ["03-04-28"]
+    assert (list_dates(preview), preview["rows"][0]["problems"]) == ([], [])
+
+
+@pytest.mark.parametrize(
+    ("other_text", "options"), [("25-04-2028", {}), ("03-04-28", {"dateOrder": "day_first"})]
+)
+async def test_two_digit_year_is_read_in_a_day_first_file(team, other_text, options):
+    roster = build_roster("CPR expires", "27-06-30", other_text)
+
+    preview = await preview_roster(team.admin, roster, **options)
+
+    assert list_dates(preview)[0][1] == "2030-06-27"
+
+
 async def test_past_dates_under_a_bare_name_are_asked_about(team):
     preview = await preview_roster(team.admin, build_roster("CPR", "2024-03-15"))
 

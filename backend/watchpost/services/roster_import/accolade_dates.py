@@ -21,6 +21,7 @@ from watchpost.schemas.roster_import import (
 from watchpost.services.held_accolades import compute_expiry_date
 from watchpost.services.roster_import.columns import Column
 from watchpost.services.roster_import.dates import (
+    can_start_with_year,
     infer_date_order,
     is_ambiguous,
     parse_date_readings,
@@ -48,9 +49,15 @@ class AccoladeDateReader:
         self._readings = {
             text: parse_date_readings(text, epoch) for text in texts if not is_placeholder(text)
         }
+        self._year_first_texts = set(filter(can_start_with_year, self._readings))
+        order = answered_order or infer_date_order(
+            readings
+            for text, readings in self._readings.items()
+            if text not in self._year_first_texts
+        )
         is_order_needed = any(map(is_ambiguous, self._readings.values()))
-        order = answered_order or infer_date_order(self._readings.values())
-        self.date_order = order if is_order_needed else None
+        self._is_order_pending = is_order_needed and order is None
+        self.date_order = order if is_order_needed or self._year_first_texts else None
         for accolade in self._accolades.values():
             self._infer_meanings(accolade)
 
@@ -92,9 +99,7 @@ class AccoladeDateReader:
         for column, text in zip(self._columns_by_accolade_id[accolade_id], cells, strict=True):
             if text not in self._readings:
                 continue
-            if not self._readings[text]:
-                problems.add_problem(RosterProblemCode.INVALID_DATE, text, accolade.name)
-            day = select_date(self._readings[text], self.date_order)
+            day = self._read_date(text, accolade, problems)
             if day and column.date_meaning:
                 dates[column.date_meaning], texts[column.date_meaning] = day, text
             else:
@@ -120,6 +125,15 @@ class AccoladeDateReader:
         )
         return grant, problems
 
+    def _read_date(self, text: str, accolade: Accolade, problems: RowProblems) -> date | None:
+        if text in self._year_first_texts and self.date_order != DateOrder.DAY_FIRST:
+            if not self._is_order_pending:
+                problems.add_problem(RosterProblemCode.AMBIGUOUS_YEAR, text, accolade.name)
+            return None
+        if not self._readings[text]:
+            problems.add_problem(RosterProblemCode.INVALID_DATE, text, accolade.name)
+        return select_date(self._readings[text], self.date_order)
+
     def _compute_grant_date(self, accolade: Accolade, expires_on: date) -> date:
         return min(expires_on - relativedelta(months=accolade.expires_months or 0), self._today)
 
@@ -144,7 +158,7 @@ class AccoladeDateReader:
         return [min(readings.values()) for readings in all_readings if readings]
 
     def _find_order_question(self) -> DateOrderQuestion | None:
-        if self.date_order:
+        if not self._is_order_pending:
             return None
         questions = (
             DateOrderQuestion(

@@ -15,7 +15,7 @@ MAX_DATE_LENGTH = 50
 # A spreadsheet's day numbers, from the 1980s to the 2060s.
 SERIAL_DATE_PATTERN = re.compile(r"([345]\d{4})(\.\d+)?")
 ISO_DATE_PATTERN = re.compile(r"20\d\d-\d\d-\d\d")
-NUMERIC_DATE_PATTERN = re.compile(r"(?<![\d:./-])(\d{1,2}) ?[./ -] ?(\d{1,2}) ?[./ -] ?\d{2,4}\b")
+NUMERIC_DATE_PATTERN = re.compile(r"(?<![\d:./-])(\d{1,2}) ?[./ -] ?(\d{1,2}) ?[./ -] ?(\d{1,4})\b")
 # A part that the text lacks comes from the default, so the two results then differ.
 _DEFAULTS = (datetime(2000, 1, 1), datetime(2004, 3, 3))  # noqa: DTZ001
 
@@ -38,16 +38,33 @@ def parse_date_readings(text: str, epoch: datetime = WINDOWS_EPOCH) -> DateReadi
         day = _parse_complete_date(text, is_day_first=False)
         return dict.fromkeys(DateOrder, day) if day else {}
     readings = {}
-    for order, month_text in zip(DateOrder, match.groups(), strict=True):
+    leading_parts = int(match[1]), int(match[2])
+    for order, month in zip(DateOrder, leading_parts, strict=True):
         day = _parse_complete_date(text, is_day_first=order == DateOrder.DAY_FIRST)
         # dateutil swaps the parts when the requested order is impossible.
-        if day and day.month == int(month_text) and day.day in map(int, match.groups()):
+        if day and day.month == month and day.day in leading_parts:
             readings[order] = day
     return readings
 
 
 def is_ambiguous(readings: DateReadings) -> bool:
     return len(set(readings.values())) > 1
+
+
+def can_start_with_year(text: str) -> bool:
+    """True if a day-first date, such as 27-06-30, is another date when read year first.
+
+    A first part of 12 or less is taken as a day or a month: a year before 2013 is unlikely.
+    """
+    match = NUMERIC_DATE_PATTERN.search(text)
+    if match is None:
+        return False
+    year, month, day = map(int, match.groups())
+    try:
+        date(2000 + year, month, day)
+    except ValueError:
+        return False
+    return year > 12 and year != day
 
 
 def infer_date_order(all_readings: Iterable[DateReadings]) -> DateOrder | None:
