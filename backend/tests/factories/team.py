@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from typing import Any
 from uuid import uuid4
@@ -11,6 +12,8 @@ from watchpost.models.members import Membership, MembershipCampus, MembershipSta
 from watchpost.models.users import User
 from watchpost.runtime import Runtime
 from watchpost.services.sessions import start_session
+
+DEVICE_NAME = "Test phone"
 
 
 def generate_id() -> str:
@@ -38,7 +41,7 @@ async def create_token(runtime: Runtime, user: User) -> str:
     async with runtime.begin_transaction() as session:
         session.add(user)
         await session.flush()
-        return await start_session(session, user, "Test phone")
+        return await start_session(session, user, DEVICE_NAME)
 
 
 async def create_newcomer(app: FastAPI, email: str | None = None) -> ApiClient:
@@ -84,19 +87,37 @@ class Team:
     async def add_person(
         self, name: str = "Jon Tate", role: Role = Role.MEMBER, campus: Campus | None = None
     ) -> Person:
-        user = User(email=generate_email(), display_name=name)
-        token = await create_token(self.runtime, user)
-        membership = Membership(
-            church_id=self.church.id,
-            user_id=user.id,
-            email=user.email,
-            name=name,
-            role=role,
-            status=MembershipStatus.ACTIVE,
-        )
-        link = MembershipCampus(membership_id=membership.id, campus_id=(campus or self.campus).id)
-        await save_rows(self.runtime, membership, link)
-        return Person(self.app, token, user, membership)
+        [person] = await self.add_people([(name, role)], campus)
+        return person
+
+    async def add_people(
+        self, names_and_roles: Sequence[tuple[str, Role]], campus: Campus | None = None
+    ) -> list[Person]:
+        """Uses one transaction and batched inserts, because nearly every test creates a team."""
+        users = [User(email=generate_email(), display_name=name) for name, _ in names_and_roles]
+        memberships = [
+            Membership(
+                church_id=self.church.id,
+                user_id=user.id,
+                email=user.email,
+                name=name,
+                role=role,
+                status=MembershipStatus.ACTIVE,
+            )
+            for user, (name, role) in zip(users, names_and_roles, strict=True)
+        ]
+        links = [
+            MembershipCampus(membership_id=membership.id, campus_id=(campus or self.campus).id)
+            for membership in memberships
+        ]
+        async with self.runtime.begin_transaction() as session:
+            for rows in (users, memberships, links):
+                session.add_all(rows)
+                await session.flush()
+            return [
+                Person(self.app, await start_session(session, user, DEVICE_NAME), user, membership)
+                for user, membership in zip(users, memberships, strict=True)
+            ]
 
     def build_invite(self, **overrides: Any) -> dict[str, Any]:
         return {
@@ -119,7 +140,7 @@ async def create_team(app: FastAPI, church_name: str = "Grace Fellowship") -> Te
     church = Church(name=church_name, time_zone="America/Chicago")
     team = Team(app, church, Campus(church_id=church.id, name="Main Campus"))
     await save_rows(team.runtime, church, team.campus)
-    team.admin = await team.add_person("Dana Whitlock", Role.ADMIN)
-    team.leader = await team.add_person("Omar Reyes", Role.LEADER)
-    team.member = await team.add_person("Maria Bell", Role.MEMBER)
+    team.admin, team.leader, team.member = await team.add_people(
+        [("Dana Whitlock", Role.ADMIN), ("Omar Reyes", Role.LEADER), ("Maria Bell", Role.MEMBER)]
+    )
     return team
