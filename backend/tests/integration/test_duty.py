@@ -90,6 +90,7 @@ async def test_roster_shows_a_phone_number_only_while_checked_in(team):
 
 async def test_roster_is_empty_after_the_event_ends(team):
     await check_in_people(team, [team.leader])
+    assert len(await team.member.get_json("/duty/roster")) == 1
 
     with time_machine.travel(get_now() + timedelta(minutes=91)):
         assert await team.member.get_json("/duty/roster") == []

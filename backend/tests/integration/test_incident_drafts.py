@@ -254,6 +254,30 @@ async def test_photo_is_released_only_when_no_draft_lists_it(team):
     assert is_released == [False, True]
 
 
+async def test_submitted_copy_leaves_the_photos_of_the_original_attached(team, second_phone):
+    original_id, shared_id, added_id = [
+        await upload_file(team.member, "incident") for _ in range(3)
+    ]
+    draft = await save_draft(team, team.member, photoIds=[original_id, shared_id])
+
+    report = await submit_report(team, second_phone, draft["id"], photoIds=[shared_id, added_id])
+
+    assert report["id"] != draft["id"]
+    assert [photo["id"] for photo in report["photos"]] == [shared_id, added_id]
+    assert [media.unattached_since for media in await load_rows(team.runtime, Media)] == [None] * 3
+
+
+async def test_submit_releases_a_photo_that_it_no_longer_lists(team):
+    draft = await save_draft(
+        team, team.member, photoIds=[await upload_file(team.member, "incident")]
+    )
+
+    await submit_report(team, team.member, draft["id"], base_revision=1, revision=2)
+
+    [media] = await load_rows(team.runtime, Media)
+    assert media.unattached_since is not None
+
+
 async def test_save_reaches_the_authors_other_phone(team, second_phone, sockets):
     socket = await sockets.connect(second_phone.token)
 
