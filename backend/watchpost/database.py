@@ -12,7 +12,7 @@ from watchpost.settings import Settings
 if TYPE_CHECKING:
     from watchpost.runtime import Runtime
 
-AfterCommitCallback = Callable[[], Awaitable[None]]
+AfterCommitCallback = Callable[[], Awaitable[object]]
 
 CONNECT_TIMEOUT_SECONDS = 5
 

@@ -4,7 +4,7 @@ import asyncio
 import logging
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from functools import partial
 
 from celery import Celery
@@ -60,6 +60,12 @@ def enqueue_job(session: Session, function: JobFunction, *arguments: str) -> Non
         enqueued_calls.add((function, arguments))
         send_task = partial(session.runtime.celery_app.send_task, function.__name__, arguments)
         start_after_commit(session, partial(asyncio.to_thread, send_task))
+
+
+def enqueue_delayed_job(session: Session, function: JobFunction, due_at: datetime) -> None:
+    """Ask the worker to run `function` at `due_at`. A periodic run must cover a lost request."""
+    send_task = partial(session.runtime.celery_app.send_task, function.__name__, eta=due_at)
+    session.call_after_commit(partial(asyncio.to_thread, send_task))
 
 
 def start_after_commit(session: Session, function: Callable[[], Awaitable[object]]) -> None:

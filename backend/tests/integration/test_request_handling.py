@@ -1,6 +1,22 @@
+import base64
+
 import pytest
 
 from tests.client import get_refusal
+from tests.factories.team import generate_id
+
+TIME_ORDERED_PATHS = [
+    "/alerts",
+    "/announcements",
+    "/audit-log",
+    "/events",
+    "/incidents",
+    "/watchlist/subjects",
+]
+
+
+def build_cursor(time):
+    return base64.urlsafe_b64encode(f'["{time}", "{generate_id()}"]'.encode()).decode()
 
 
 async def test_oversized_json_body_is_refused_with_the_limit(team):
@@ -33,3 +49,18 @@ async def test_list_pages_through_every_row_once(team):
         ["Dana Whitlock", "Maria Bell", "Omar Reyes"],
         None,
     )
+
+
+@pytest.mark.parametrize("time", ["2027-01-01T00:00:00", "0001-01-01T00:00:00+14:00"])
+@pytest.mark.parametrize("path", TIME_ORDERED_PATHS)
+async def test_cursor_with_an_unusable_time_is_refused(team, path, time):
+    response = await team.admin.get(path, params={"cursor": build_cursor(time)})
+
+    assert get_refusal(response) == (422, "invalid_input")
+
+
+@pytest.mark.parametrize("time", ["1970-01-01T00:00:00+23:59", "2100-12-31T23:59:59-23:59"])
+async def test_cursor_accepts_the_extreme_times_that_a_report_can_have(team, time):
+    page = await team.admin.get_json("/incidents", cursor=build_cursor(time))
+
+    assert page["items"] == []

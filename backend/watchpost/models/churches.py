@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time
 from enum import StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -55,6 +55,9 @@ class Church(Record, table=True):
 
     def get_today(self) -> date:
         return self.to_local(get_now()).date()
+
+    def get_day_start(self, day: date) -> datetime:
+        return self.to_instant(datetime.combine(day, time.min))
 
 
 class Campus(ChurchRecord, table=True):

@@ -12,7 +12,7 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 
 from watchpost.database import Session
-from watchpost.models.members import Membership, MembershipStatus
+from watchpost.models.members import LEADER_ROLES, Membership, MembershipStatus
 from watchpost.models.users import DeviceSession
 from watchpost.schemas.base import ServerEvent, Topic
 from watchpost.schemas.realtime import DataChanged, SessionChanged
@@ -45,6 +45,16 @@ async def emit_data_changed(session: Session, church_id: UUID, *topics: Topic) -
     """Make every open app of the church refetch `topics`. The event carries no data."""
     event = DataChanged(topics=list(topics))
     await emit_to_members(session, event, col(Membership.church_id) == church_id)
+
+
+async def emit_leader_data_changed(session: Session, church_id: UUID, *topics: Topic) -> None:
+    """Make the open apps of the church's leaders and admins refetch `topics`."""
+    await emit_to_members(
+        session,
+        DataChanged(topics=list(topics)),
+        col(Membership.church_id) == church_id,
+        col(Membership.role).in_(LEADER_ROLES),
+    )
 
 
 async def emit_own_data_changed(session: Session, membership_id: UUID, *topics: Topic) -> None:

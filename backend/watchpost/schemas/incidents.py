@@ -13,6 +13,8 @@ from watchpost.schemas.members import PersonRead
 
 MAX_PHOTO_COUNT = 10
 MIN_NARRATIVE_LENGTH = 20
+MAX_NARRATIVE_LENGTH = 5000
+MAX_PEOPLE_INVOLVED_LENGTH = 2000
 MAX_REVISION = 1_000_000_000
 
 
@@ -37,8 +39,8 @@ class IncidentContent(Schema):
     category: IncidentCategory | None = None
     severity: Severity | None = None
     location: Annotated[str, limit_text(200)] = ""
-    narrative: Annotated[str, limit_text(5000, multiline=True)] = ""
-    people_involved: Annotated[str, limit_text(2000, multiline=True)] = ""
+    narrative: Annotated[str, limit_text(MAX_NARRATIVE_LENGTH, multiline=True)] = ""
+    people_involved: Annotated[str, limit_text(MAX_PEOPLE_INVOLVED_LENGTH, multiline=True)] = ""
     photo_ids: PhotoIds = Field(default_factory=list)
 
 

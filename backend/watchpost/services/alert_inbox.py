@@ -15,17 +15,14 @@ from watchpost.realtime.emit import emit_own_data_changed
 from watchpost.schemas.alerts import AlertRead, UnreadAlertCountRead
 from watchpost.schemas.base import Page, Topic
 from watchpost.services.actor import Actor
-from watchpost.services.pagination import CREATION_KEY_ADAPTER, Ordering, PageRequest, fetch_page
-from watchpost.services.statements import (
-    ACTOR_ID,
-    bind_actor,
-)
+from watchpost.services.pagination import TIME_KEY_ADAPTER, Ordering, PageRequest, fetch_page
+from watchpost.services.statements import ACTOR_ID, bind_actor
 
 ALERT_RETENTION = timedelta(days=90)
 CHAT_ALERT_RETENTION = timedelta(days=1)
 
 NEWEST_FIRST = Ordering(
-    [col(AlertRecord.created_at), col(AlertRecord.id)], CREATION_KEY_ADAPTER, is_descending=True
+    [col(AlertRecord.created_at), col(AlertRecord.id)], TIME_KEY_ADAPTER, is_descending=True
 )
 _UNREAD_COUNT_STATEMENT = select(func.count()).where(
     AlertRecord.membership_id == ACTOR_ID, col(AlertRecord.read_at).is_(None), IS_IN_INBOX

@@ -20,10 +20,7 @@ from watchpost.models.users import DeviceSession
 from watchpost.realtime.emit import emit_to_devices
 from watchpost.schemas.alerts import AlertContent, AlertCreated
 from watchpost.services.alert_delivery import deliver_due_alerts, deliver_pending_alerts
-from watchpost.services.statements import (
-    CHURCH_ID,
-    IDS,
-)
+from watchpost.services.statements import CHURCH_ID, IDS
 
 # Each distinct content is sent once and expanded to its recipients by the database.
 _INSERT_ALERTS = text("""

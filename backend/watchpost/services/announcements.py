@@ -25,14 +25,14 @@ from watchpost.services.actor import Actor
 from watchpost.services.alert_inbox import mark_alerts_read
 from watchpost.services.alerts import create_alerts, delete_alerts, rewrite_alerts
 from watchpost.services.campuses import get_open_campus
-from watchpost.services.pagination import CREATION_KEY_ADAPTER, Ordering, PageRequest, fetch_page
+from watchpost.services.pagination import TIME_KEY_ADAPTER, Ordering, PageRequest, fetch_page
 from watchpost.services.people import PersonColumns, build_photo_url, list_active_member_ids
 from watchpost.services.records import find_retried_create, get_record
 from watchpost.services.statements import ACTOR_ID, CHURCH_ID, NamedRow, bind_actor, select_rows
 
 MAX_ALERT_BODY_LENGTH = 140
 NEWEST_FIRST = Ordering(
-    [col(Announcement.created_at), col(Announcement.id)], CREATION_KEY_ADAPTER, is_descending=True
+    [col(Announcement.created_at), col(Announcement.id)], TIME_KEY_ADAPTER, is_descending=True
 )
 
 _IS_OWN_RECEIPT = and_(

@@ -1,9 +1,5 @@
 """Reading the audit log. `services.audit` writes it."""
 
-from datetime import datetime
-from uuid import UUID
-
-from pydantic import TypeAdapter
 from sqlmodel import col, select
 
 from watchpost.database import Session
@@ -14,13 +10,11 @@ from watchpost.schemas.base import Page
 from watchpost.schemas.members import PersonRead
 from watchpost.services.actor import Actor
 from watchpost.services.date_ranges import match_date_range
-from watchpost.services.pagination import Ordering, PageRequest, fetch_page
+from watchpost.services.pagination import TIME_KEY_ADAPTER, Ordering, PageRequest, fetch_page
 from watchpost.services.people import build_person
 
 _ORDERING = Ordering(
-    [col(AuditLog.created_at), col(AuditLog.id)],
-    TypeAdapter(tuple[datetime, UUID]),
-    is_descending=True,
+    [col(AuditLog.created_at), col(AuditLog.id)], TIME_KEY_ADAPTER, is_descending=True
 )
 
 

@@ -1,4 +1,4 @@
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 from typing import Any
 
 from sqlalchemy import ColumnElement, and_, true
@@ -13,8 +13,7 @@ def match_date_range(
     """Match instants on the church's dates from `from_date` through `to_date`, both inclusive."""
     conditions = []
     if from_date:
-        conditions.append(instant_column >= church.to_instant(datetime.combine(from_date, time())))
+        conditions.append(instant_column >= church.get_day_start(from_date))
     if to_date:
-        end = datetime.combine(to_date + timedelta(days=1), time())
-        conditions.append(instant_column < church.to_instant(end))
+        conditions.append(instant_column < church.get_day_start(to_date + timedelta(days=1)))
     return and_(true(), *conditions)

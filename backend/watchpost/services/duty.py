@@ -29,11 +29,7 @@ from watchpost.services.schedule.slots import (
     load_assignments,
     lock_shifts,
 )
-from watchpost.services.statements import (
-    ACTOR_ID,
-    NOW,
-    bind_actor,
-)
+from watchpost.services.statements import ACTOR_ID, NOW, bind_actor
 
 CHECK_IN_LEAD_TIME = timedelta(hours=1)
 CURRENT_DUTY_HORIZON = timedelta(hours=24)
@@ -73,7 +69,7 @@ class Duty:
         return self.check_in_opens_at <= get_now() < self.event.ends_at
 
 
-def _is_under_way(lead_time: timedelta) -> ColumnElement[bool]:
+def _match_current_events(lead_time: timedelta) -> ColumnElement[bool]:
     return and_(col(Event.starts_at) <= NOW + lead_time, col(Event.ends_at) > NOW)
 
 
@@ -82,7 +78,11 @@ def _select_own_events(lead_time: timedelta) -> SelectOfScalar[Event]:
         select(Event)
         .join(Shift)
         .join(ShiftAssignment)
-        .where(ShiftAssignment.membership_id == ACTOR_ID, IS_UNDECLINED, _is_under_way(lead_time))
+        .where(
+            ShiftAssignment.membership_id == ACTOR_ID,
+            IS_UNDECLINED,
+            _match_current_events(lead_time),
+        )
         .correlate(None)
     )
 
@@ -125,7 +125,9 @@ async def load_current_duties(
     session: Session, church_id: UUID, *conditions: ColumnElement[bool]
 ) -> list[Duty]:
     """Load the duties whose check-in is open, checked in or not."""
-    return await load_duties(session, church_id, _is_under_way(CHECK_IN_LEAD_TIME), *conditions)
+    return await load_duties(
+        session, church_id, _match_current_events(CHECK_IN_LEAD_TIME), *conditions
+    )
 
 
 async def read_current_duty(session: Session, actor: Actor) -> CurrentDutyRead | None:

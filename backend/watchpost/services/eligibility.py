@@ -8,7 +8,7 @@ call `PersonProfile.record_assignment`, so that later checks count that shift.
 from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
@@ -19,7 +19,6 @@ from watchpost.models.accolades import Accolade
 from watchpost.models.availability import ALL_WEEKS, ServingPreference, Unavailability
 from watchpost.models.churches import Church
 from watchpost.models.schedule import (
-    AssignmentState,
     Event,
     Shift,
     ShiftAssignment,
@@ -36,6 +35,7 @@ from watchpost.schemas.eligibility import (
     UnavailableWarning,
 )
 from watchpost.services.held_accolades import load_held_accolades
+from watchpost.services.schedule.slots import IS_UNDECLINED
 
 
 @dataclass(frozen=True)
@@ -237,16 +237,12 @@ async def load_person_profiles(
         .join(Event)
         .where(
             col(ShiftAssignment.membership_id).in_(membership_ids),
-            ShiftAssignment.state != AssignmentState.DECLINED,
+            IS_UNDECLINED,
             Event.church_id == church.id,
-            Event.ends_at > get_day_start(church, range_start),
-            Event.starts_at < get_day_start(church, range_end),
+            Event.ends_at > church.get_day_start(range_start),
+            Event.starts_at < church.get_day_start(range_end),
         )
         .order_by(col(Event.starts_at), col(Shift.id))
     ):
         people[membership_id].record_assignment(build_shift_profile(church, event, shift))
     return people
-
-
-def get_day_start(church: Church, day: date) -> datetime:
-    return church.to_instant(datetime.combine(day, time.min))

@@ -94,6 +94,11 @@ async def lock_member(session: Session, actor: Actor, member_id: UUID) -> Member
 
 async def require_other_admin(session: Session, membership: Membership) -> None:
     """Refuse to take `membership` out of the admins if it is the last. Lock the roster first."""
+    if await is_last_admin(session, membership):
+        raise LastAdminError
+
+
+async def is_last_admin(session: Session, membership: Membership) -> bool:
     admin_ids = await session.exec(
         select(Membership.id).where(
             Membership.church_id == membership.church_id,
@@ -101,8 +106,7 @@ async def require_other_admin(session: Session, membership: Membership) -> None:
             Membership.status == MembershipStatus.ACTIVE,
         )
     )
-    if set(admin_ids) == {membership.id}:
-        raise LastAdminError
+    return set(admin_ids) == {membership.id}
 
 
 async def set_campuses(

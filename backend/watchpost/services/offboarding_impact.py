@@ -16,7 +16,7 @@ from watchpost.schemas.offboarding import (
     ReleasedShiftRead,
 )
 from watchpost.services.actor import Actor
-from watchpost.services.members import LastAdminError, require_other_admin
+from watchpost.services.members import is_last_admin
 from watchpost.services.people import list_active_member_ids
 from watchpost.services.records import get_record
 from watchpost.services.schedule.release import list_future_shifts
@@ -69,13 +69,5 @@ async def _read_impact(
         future_shift_count=len(shifts),
         rotation_count=rotation_counts.one(),
         open_task_count=await count_open_tasks(session, membership),
-        requires_handover=await _is_last_admin(session, membership),
+        requires_handover=await is_last_admin(session, membership),
     )
-
-
-async def _is_last_admin(session: Session, membership: Membership) -> bool:
-    try:
-        await require_other_admin(session, membership)
-    except LastAdminError:
-        return True
-    return False

@@ -18,12 +18,16 @@ from watchpost.schemas.base import MAXIMUM_YEAR, MINIMUM_YEAR
 
 RowT = TypeVar("RowT")
 
+# A year's margin admits every time that a request can store, whatever its offset was.
 _CursorTime = Annotated[
     AwareDatetime,
-    Field(gt=datetime(MINIMUM_YEAR, 1, 1, tzinfo=UTC), lt=datetime(MAXIMUM_YEAR, 1, 1, tzinfo=UTC)),
+    Field(
+        gt=datetime(MINIMUM_YEAR - 1, 1, 1, tzinfo=UTC),
+        lt=datetime(MAXIMUM_YEAR + 2, 1, 1, tzinfo=UTC),
+    ),
 ]
-# The key of an ordering by `created_at`, then `id`.
-CREATION_KEY_ADAPTER = TypeAdapter(tuple[_CursorTime, UUID])
+# The key of an ordering by a time, then `id`.
+TIME_KEY_ADAPTER = TypeAdapter(tuple[_CursorTime, UUID])
 
 
 @dataclass(frozen=True)

@@ -15,10 +15,7 @@ from watchpost.models.members import LEADER_ROLES, Membership, MembershipCampus,
 from watchpost.schemas.members import PersonRead, TeammateRead
 from watchpost.services.actor import Actor
 from watchpost.services.records import get_records
-from watchpost.services.statements import (
-    IDS,
-    NamedRow,
-)
+from watchpost.services.statements import IDS, NamedRow
 
 _PEOPLE_STATEMENT = select(Membership.id, Membership.name, Membership.photo_id).where(
     Membership.id == any_(IDS)
@@ -49,6 +46,11 @@ def build_person(membership: Membership) -> PersonRead:
     return PersonRead(
         id=membership.id, name=membership.name, photo_url=build_photo_url(membership.photo_id)
     )
+
+
+def build_teammate(membership: Membership) -> TeammateRead:
+    has_joined = membership.status == MembershipStatus.ACTIVE
+    return TeammateRead(**dict(build_person(membership)), has_joined=has_joined)
 
 
 def build_photo_url(photo_id: UUID | None) -> str | None:
@@ -89,13 +91,7 @@ async def list_teammates(session: Session, actor: Actor) -> list[TeammateRead]:
         )
         .order_by(Membership.name)
     )
-    return [
-        TeammateRead(
-            **dict(build_person(membership)),
-            has_joined=membership.status == MembershipStatus.ACTIVE,
-        )
-        for membership in memberships
-    ]
+    return [build_teammate(membership) for membership in memberships]
 
 
 async def list_active_member_ids(

@@ -13,9 +13,7 @@ from watchpost.database import Session
 from watchpost.errors import AlreadyCreatedError, IdConflictError, NotFoundError
 from watchpost.models.base import ChurchRecord
 from watchpost.services.actor import Actor
-from watchpost.services.statements import (
-    CHURCH_ID,
-)
+from watchpost.services.statements import CHURCH_ID
 
 RecordT = TypeVar("RecordT", bound=ChurchRecord)
 

@@ -3,15 +3,14 @@
 from collections import defaultdict
 from functools import cache
 from importlib.resources import files
-from zoneinfo import ZoneInfo
 
-from watchpost.clock import get_now
+from watchpost.clock import get_utc_offset_minutes
 from watchpost.schemas.churches import TimeZoneRead
 
 
 def list_time_zones() -> list[TimeZoneRead]:
     return [
-        TimeZoneRead(name=name, aliases=aliases, utc_offset_minutes=_get_utc_offset_minutes(name))
+        TimeZoneRead(name=name, aliases=aliases, utc_offset_minutes=get_utc_offset_minutes(name))
         for name, aliases in _load_aliases_by_zone().items()
     ]
 
@@ -31,8 +30,3 @@ def _load_aliases_by_zone() -> dict[str, list[str]]:
 def _read_records(file_name: str) -> list[list[str]]:
     lines = files("tzdata.zoneinfo").joinpath(file_name).read_text("utf-8").splitlines()
     return [line.split() for line in lines if line and not line.startswith("#")]
-
-
-def _get_utc_offset_minutes(time_zone: str) -> int:
-    offset = get_now().astimezone(ZoneInfo(time_zone)).utcoffset()
-    return int(offset.total_seconds()) // 60 if offset else 0

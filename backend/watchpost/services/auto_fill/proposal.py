@@ -25,7 +25,6 @@ from watchpost.services.auto_fill.flow import SlotGroup, Workload, choose_people
 from watchpost.services.auto_fill.loading import load_open_shifts, load_volunteers
 from watchpost.services.auto_fill.planning import count_shifts_in_range, plan_shifts
 from watchpost.services.campuses import get_open_campus, load_campuses
-from watchpost.services.eligibility import get_day_start
 from watchpost.services.people import list_teammates
 from watchpost.services.schedule.slots import load_shifts, select_open_count
 
@@ -47,8 +46,8 @@ async def propose_assignments(
     conditions = [
         col(Event.campus_id).in_(campuses),
         col(Event.starts_at) > get_now(),
-        col(Event.starts_at) >= get_day_start(church, request.starts_on),
-        col(Event.starts_at) < get_day_start(church, request.ends_on + timedelta(days=1)),
+        col(Event.starts_at) >= church.get_day_start(request.starts_on),
+        col(Event.starts_at) < church.get_day_start(request.ends_on + timedelta(days=1)),
         select_open_count() > 0,
     ]
     open_slot_counts = await session.exec(

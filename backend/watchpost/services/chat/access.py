@@ -10,10 +10,7 @@ from watchpost.errors import ApiError, NotFoundError
 from watchpost.models.chat import Channel, ChannelKind, ChannelMember
 from watchpost.models.members import Membership, MembershipCampus
 from watchpost.services.actor import Actor
-from watchpost.services.statements import (
-    ACTOR_ID,
-    bind_actor,
-)
+from watchpost.services.statements import ACTOR_ID, bind_actor
 
 # Relates a `Channel` row to a `Membership` row of any status.
 IS_CHANNEL_MEMBER = and_(

@@ -4,8 +4,7 @@ A member is looking if their read marker passes a message within `READ_GRACE_PER
 socket is no such evidence, because on a weak signal it outlives the phone's connection.
 """
 
-import asyncio
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import case, func
@@ -13,6 +12,7 @@ from sqlmodel import col, select, update
 
 from watchpost.clock import get_now
 from watchpost.database import Session
+from watchpost.job_queue import enqueue_delayed_job
 from watchpost.models.alerts import AlertSubject
 from watchpost.models.chat import Channel, ChannelState, Message
 from watchpost.models.churches import AlertKind, Church
@@ -35,7 +35,7 @@ def schedule_channel_alert(session: Session, channel: Channel) -> None:
     channel.alert_due_at = get_now() + READ_GRACE_PERIOD
     if channel.alerted_at:
         channel.alert_due_at = max(channel.alert_due_at, channel.alerted_at + MIN_ALERT_INTERVAL)
-    _enqueue_alert_job(session, channel.alert_due_at)
+    enqueue_delayed_job(session, create_chat_alerts, channel.alert_due_at)
 
 
 async def create_chat_alerts(session: Session) -> None:
@@ -78,17 +78,7 @@ async def _create_channel_alerts(session: Session, channel_id: UUID) -> None:
         .returning(col(Channel.alert_due_at))
     )
     if due_times.scalar_one():
-        _enqueue_alert_job(session, next_due_at)
-
-
-def _enqueue_alert_job(session: Session, due_at: datetime) -> None:
-    """Ask the worker to run the job at `due_at`. Its periodic run covers a lost request."""
-
-    async def send_delayed_task() -> None:
-        send_task = session.runtime.celery_app.send_task
-        await asyncio.to_thread(send_task, create_chat_alerts.__name__, eta=due_at)
-
-    session.call_after_commit(send_delayed_task)
+        enqueue_delayed_job(session, create_chat_alerts, next_due_at)
 
 
 async def _alert_unread_members(

@@ -17,7 +17,7 @@ from watchpost.schemas.members import TeammateRead
 from watchpost.schemas.realtime import DataChanged
 from watchpost.services.actor import Actor
 from watchpost.services.chat.access import build_member_condition, get_channel, lock_custom_channel
-from watchpost.services.people import build_person, get_teammates
+from watchpost.services.people import build_teammate, get_teammates
 
 
 class LastChannelLeaderError(ApiError):
@@ -30,13 +30,7 @@ async def list_channel_members(
     session: Session, actor: Actor, channel_id: UUID
 ) -> list[TeammateRead]:
     channel = await get_channel(session, actor, channel_id)
-    return [
-        TeammateRead(
-            **dict(build_person(membership)),
-            has_joined=membership.status == MembershipStatus.ACTIVE,
-        )
-        for membership in await _load_members(session, channel)
-    ]
+    return [build_teammate(membership) for membership in await _load_members(session, channel)]
 
 
 async def add_channel_members(

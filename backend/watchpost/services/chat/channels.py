@@ -21,9 +21,7 @@ from watchpost.services.chat.channel_members import (
 from watchpost.services.chat.summaries import list_channel_summaries, read_channel
 from watchpost.services.people import get_teammates
 from watchpost.services.records import find_retried_create
-from watchpost.services.statements import (
-    CHURCH_ID,
-)
+from watchpost.services.statements import CHURCH_ID
 
 _HAS_CHURCH_CHANNEL = exists().where(
     col(Channel.church_id) == CHURCH_ID, col(Channel.kind) == ChannelKind.CHURCH

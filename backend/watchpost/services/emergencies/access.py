@@ -18,7 +18,8 @@ class EmergencyEndedError(ApiError):
     default_message = "The emergency's status is no longer active."
 
 
-def is_participant(actor: Actor) -> ColumnElement[bool]:
+def match_own_emergencies(actor: Actor) -> ColumnElement[bool]:
+    """Match those that the actor raised or received."""
     is_recipient = exists().where(
         col(EmergencyRecipient.emergency_id) == Emergency.id,
         col(EmergencyRecipient.membership_id) == actor.id,

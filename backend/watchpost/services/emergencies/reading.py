@@ -14,7 +14,7 @@ from watchpost.models.members import LEADER_ROLES, Membership, MembershipStatus
 from watchpost.models.users import DeviceSession
 from watchpost.schemas.emergencies import EmergencyChanged, EmergencyRead
 from watchpost.services.actor import Actor
-from watchpost.services.emergencies.access import get_emergency, is_participant
+from watchpost.services.emergencies.access import get_emergency, match_own_emergencies
 from watchpost.services.emergencies.snapshots import load_snapshots
 
 
@@ -31,7 +31,7 @@ async def list_active_emergencies(session: Session, actor: Actor) -> list[Emerge
         .where(
             Emergency.church_id == actor.church.id,
             col(Emergency.ended_at).is_(None),
-            is_participant(actor),
+            match_own_emergencies(actor),
         )
         .order_by(col(Emergency.is_drill), col(Emergency.created_at).desc())
     )

@@ -17,11 +17,8 @@ from watchpost.schemas.emergencies import (
     EmergencyRead,
     EmergencyTimelineEntryRead,
 )
+from watchpost.schemas.incidents import MAX_NARRATIVE_LENGTH, MAX_PEOPLE_INVOLVED_LENGTH
 from watchpost.services.wall_time import format_time
-
-# The limits of an incident draft's fields.
-MAX_NARRATIVE_LENGTH = 5000
-MAX_PEOPLE_INVOLVED_LENGTH = 2000
 
 TYPE_NAMES = {
     EmergencyType.MEDICAL: "Medical",

@@ -40,9 +40,7 @@ from watchpost.services.incidents.photos import (
 )
 from watchpost.services.incidents.titles import update_search_vector
 from watchpost.services.records import acquire_lock, find_retried_create
-from watchpost.services.statements import (
-    CHURCH_ID,
-)
+from watchpost.services.statements import CHURCH_ID
 
 _KNOWN_IDS_STATEMENT = select(
     select(Campus.id)

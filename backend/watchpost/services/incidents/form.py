@@ -8,13 +8,14 @@ from sqlmodel import col, or_, select
 from watchpost.clock import get_now
 from watchpost.database import Session
 from watchpost.models.churches import Church
-from watchpost.models.schedule import AssignmentState, Event, Shift, ShiftAssignment
+from watchpost.models.schedule import Event, Shift, ShiftAssignment
 from watchpost.schemas.campuses import CampusRead
 from watchpost.schemas.incidents import IncidentFormDefaultsRead, IncidentShiftRead
 from watchpost.services.actor import Actor
 from watchpost.services.campuses import load_campuses
 from watchpost.services.incidents.access import read_audience
 from watchpost.services.people import load_campus_ids
+from watchpost.services.schedule.slots import IS_UNDECLINED
 
 # A shift is current from this long before its start until this long after its end.
 CURRENT_SHIFT_MARGIN = timedelta(hours=1)
@@ -67,8 +68,7 @@ async def _load_linkable_shifts(
     """Return the actor's recent shifts and the rest of the team's, each the latest first."""
     is_own = col(Shift.id).in_(
         select(ShiftAssignment.shift_id).where(
-            ShiftAssignment.membership_id == actor.id,
-            ShiftAssignment.state != AssignmentState.DECLINED,
+            ShiftAssignment.membership_id == actor.id, IS_UNDECLINED
         )
     )
     rows = await session.exec(

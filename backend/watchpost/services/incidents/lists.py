@@ -1,10 +1,8 @@
 """The All Reports, Submissions and Drafts tabs."""
 
 from collections.abc import Sequence
-from datetime import datetime
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, any_, func
 from sqlmodel import col, select
 
@@ -24,23 +22,18 @@ from watchpost.services.actor import Actor
 from watchpost.services.date_ranges import match_date_range
 from watchpost.services.incidents.access import match_own_drafts, match_readable_reports
 from watchpost.services.incidents.titles import build_display_title
-from watchpost.services.pagination import Ordering, PageRequest, fetch_page
+from watchpost.services.pagination import TIME_KEY_ADAPTER, Ordering, PageRequest, fetch_page
 from watchpost.services.people import build_photo_url
 from watchpost.services.search import match_keywords
-from watchpost.services.statements import (
-    IDS,
-    NamedRow,
-    select_rows,
-)
+from watchpost.services.statements import IDS, NamedRow, select_rows
 
 EXCERPT_LENGTH = 140
 
-_KEY_ADAPTER = TypeAdapter(tuple[datetime, UUID])
 _REPORT_ORDERING = Ordering(
-    [col(Incident.occurred_at), col(Incident.id)], _KEY_ADAPTER, is_descending=True
+    [col(Incident.occurred_at), col(Incident.id)], TIME_KEY_ADAPTER, is_descending=True
 )
 _DRAFT_ORDERING = Ordering(
-    [col(Incident.updated_at), col(Incident.id)], _KEY_ADAPTER, is_descending=True
+    [col(Incident.updated_at), col(Incident.id)], TIME_KEY_ADAPTER, is_descending=True
 )
 
 

@@ -33,9 +33,7 @@ from watchpost.services.incidents.titles import (
 )
 from watchpost.services.people import list_active_member_ids
 from watchpost.services.records import acquire_lock, get_record
-from watchpost.services.statements import (
-    CHURCH_ID,
-)
+from watchpost.services.statements import CHURCH_ID
 from watchpost.services.wall_time import format_day_and_time
 
 _LAST_SEQUENCE_STATEMENT = select(func.max(Incident.number_sequence)).where(

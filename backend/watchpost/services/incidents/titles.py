@@ -2,9 +2,7 @@
 
 from watchpost.models.incidents import Incident, IncidentCategory
 from watchpost.services.search import build_search_vector
-from watchpost.services.statements import (
-    NamedRow,
-)
+from watchpost.services.statements import NamedRow
 
 CATEGORY_NAMES = {
     IncidentCategory.MEDICAL: "Medical",

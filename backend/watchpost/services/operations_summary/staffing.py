@@ -6,7 +6,6 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
-from watchpost.clock import get_now
 from watchpost.database import Session
 from watchpost.models.churches import AlertKind, Church
 from watchpost.models.members import Membership, MembershipStatus
@@ -19,6 +18,7 @@ from watchpost.schemas.operations_summary import (
     UnreachableReason,
 )
 from watchpost.services.campuses import load_campuses
+from watchpost.services.devices import build_unexpired_condition
 from watchpost.services.duty import Duty, build_duty
 from watchpost.services.eligibility import (
     PersonProfile,
@@ -29,7 +29,6 @@ from watchpost.services.eligibility import (
 from watchpost.services.held_accolades import load_held_accolades
 from watchpost.services.people import build_person
 from watchpost.services.schedule.slots import ScheduledShift, SlotCounts, count_slots
-from watchpost.services.sessions import SESSION_IDLE_LIFETIME
 
 
 def count_shift_slots(
@@ -98,7 +97,7 @@ async def list_unreachable_members(
             select(DeviceSession.user_id).where(
                 col(DeviceSession.user_id).in_({duty.membership.user_id for duty in duties}),
                 col(DeviceSession.push_token).is_not(None),
-                DeviceSession.last_used_at > get_now() - SESSION_IDLE_LIFETIME,
+                build_unexpired_condition(),
             )
         )
     )

@@ -19,7 +19,6 @@ from watchpost.schemas.operations_summary import (
 )
 from watchpost.services.actor import Actor
 from watchpost.services.duty import load_duties
-from watchpost.services.eligibility import get_day_start
 from watchpost.services.operations_summary import backlog, staffing, trends
 from watchpost.services.schedule.slots import load_shifts
 from watchpost.services.substitutions.reading import build_request, load_open_requests
@@ -30,7 +29,7 @@ SUMMARY_HORIZON = timedelta(days=7)
 async def read_operations_summary(session: Session, actor: Actor) -> OperationsSummaryRead:
     church, now = actor.church, get_now()
     # Through the end of the seventh day, so that a Sunday morning shows all of next Sunday.
-    horizon_end = get_day_start(church, church.get_today() + SUMMARY_HORIZON + timedelta(days=1))
+    horizon_end = church.get_day_start(church.get_today() + SUMMARY_HORIZON + timedelta(days=1))
     is_upcoming = and_(col(Event.ends_at) > now, col(Event.starts_at) < horizon_end)
     shifts = await load_shifts(session, church.id, is_upcoming)
     shift_ids = [shift.id for shift, _ in shifts]

@@ -17,7 +17,6 @@ from watchpost.schemas.operations_summary import (
     IncidentMonthSummary,
     SlotFillSummary,
 )
-from watchpost.services.eligibility import get_day_start
 
 MONTH_COUNT = 12
 
@@ -25,7 +24,7 @@ MONTH_COUNT = 12
 async def list_incident_months(session: Session, church: Church) -> list[IncidentMonthSummary]:
     first_month = _get_first_month(church)
     first_days = [first_month + relativedelta(months=index) for index in range(MONTH_COUNT + 1)]
-    boundaries = [get_day_start(church, first_day) for first_day in first_days]
+    boundaries = [church.get_day_start(first_day) for first_day in first_days]
     month_number = func.width_bucket(
         Incident.occurred_at, literal(boundaries, ARRAY(DateTime(timezone=True)))
     ).label("month_number")
@@ -56,7 +55,7 @@ async def count_past_slots(session: Session, church: Church) -> SlotFillSummary:
     now = get_now()
     is_past = (
         col(Event.church_id) == church.id,
-        col(Event.starts_at).between(get_day_start(church, _get_first_month(church)), now),
+        col(Event.starts_at).between(church.get_day_start(_get_first_month(church)), now),
         col(Event.ends_at) <= now,
     )
     slot_count = select(func.coalesce(func.sum(Shift.slot_count), 0)).join(Event).where(*is_past)

@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
 from sqlmodel import col, func, select
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -17,23 +16,15 @@ from watchpost.models.schedule import AssignmentState, Event, EventType, Shift, 
 from watchpost.schemas.base import Page
 from watchpost.schemas.events import EventSummaryRead
 from watchpost.services.actor import Actor
-from watchpost.services.eligibility import get_day_start
-from watchpost.services.pagination import Ordering, PageRequest, fetch_page
+from watchpost.services.pagination import TIME_KEY_ADAPTER, Ordering, PageRequest, fetch_page
 from watchpost.services.people import load_people
 from watchpost.services.schedule.recurrence import MAX_EVENT_DURATION, ONE_DAY
 from watchpost.services.schedule.slots import IS_UNDECLINED, select_open_count
-from watchpost.services.statements import (
-    ACTOR_ID,
-    NamedRow,
-    bind_actor,
-    select_rows,
-)
+from watchpost.services.statements import ACTOR_ID, NamedRow, bind_actor, select_rows
 
 MAX_RANGE_DAYS = 100
 MAX_LISTED_PEOPLE = 5
-START_ORDER = Ordering(
-    [col(Event.starts_at), col(Event.id)], TypeAdapter(tuple[AwareDatetime, UUID])
-)
+START_ORDER = Ordering([col(Event.starts_at), col(Event.id)], TIME_KEY_ADAPTER)
 
 _IS_SHIFT_OF_EVENT = col(Shift.event_id) == Event.id
 _SLOT_COUNT = select(func.coalesce(func.sum(Shift.slot_count), 0)).where(_IS_SHIFT_OF_EVENT)
@@ -85,8 +76,8 @@ async def list_calendar_events(
     if not 0 <= (last_day - first_day).days < MAX_RANGE_DAYS:
         raise InvalidInputError(f"firstDay to lastDay must span 1 to {MAX_RANGE_DAYS} days.")
     rows = await session.exec(
-        _select_events(actor, event_filter, get_day_start(actor.church, first_day))
-        .where(Event.starts_at < get_day_start(actor.church, last_day + ONE_DAY))
+        _select_events(actor, event_filter, actor.church.get_day_start(first_day))
+        .where(Event.starts_at < actor.church.get_day_start(last_day + ONE_DAY))
         .order_by(*START_ORDER.columns)
     )
     return await _summarize_events(session, actor, rows.all())

@@ -13,7 +13,6 @@ from watchpost.models.churches import Church
 from watchpost.models.schedule import AssignmentState, Event, Shift, ShiftAssignment
 from watchpost.schemas.alerts import AlertContent
 from watchpost.services.alerts import create_personal_alerts
-from watchpost.services.eligibility import get_day_start
 from watchpost.services.schedule.notifications import build_schedule_alert, describe_shift
 from watchpost.services.schedule.recurrence import ONE_DAY
 from watchpost.services.schedule.slots import IS_UNDECLINED, count_slots, lock_schedule
@@ -47,8 +46,8 @@ async def _send_church_reminders(session: Session, church: Church) -> None:
         .join(Event)
         .where(
             Event.church_id == church.id,
-            Event.starts_at >= get_day_start(church, today + ONE_DAY),
-            Event.starts_at < get_day_start(church, today + UNANSWERED_LEAD_TIME + ONE_DAY),
+            Event.starts_at >= church.get_day_start(today + ONE_DAY),
+            Event.starts_at < church.get_day_start(today + UNANSWERED_LEAD_TIME + ONE_DAY),
             IS_UNDECLINED,
         )
         .order_by(col(Event.starts_at), col(Shift.position))

@@ -12,10 +12,7 @@ from watchpost.models.schedule import Event, Shift, ShiftAssignment
 from watchpost.models.substitutions import SubstitutionRequest, SubstitutionStatus
 from watchpost.schemas.substitutions import SubstitutionRequestRead
 from watchpost.services.people import build_person
-from watchpost.services.statements import (
-    CHURCH_ID,
-    NOW,
-)
+from watchpost.services.statements import CHURCH_ID, NOW
 
 
 @dataclass(frozen=True)

@@ -7,7 +7,6 @@ from sqlmodel import col, select
 
 from watchpost.database import Session
 from watchpost.errors import ApiError, ForbiddenError, NotFoundError
-from watchpost.models.members import MembershipCampus
 from watchpost.models.schedule import AssignmentState, Shift, ShiftAssignment
 from watchpost.models.substitutions import SubstitutionRequest, SubstitutionStatus
 from watchpost.schemas.substitutions import (
@@ -17,6 +16,7 @@ from watchpost.schemas.substitutions import (
 )
 from watchpost.services.actor import Actor
 from watchpost.services.own_membership import lock_own_membership
+from watchpost.services.people import load_campus_ids
 from watchpost.services.records import find_retried_create
 from watchpost.services.schedule.assignments import NotAssignedError, replace_assignment
 from watchpost.services.schedule.notifications import emit_schedule_changed
@@ -146,11 +146,7 @@ async def _find_available_ids(
     """Find the requests at the actor's campuses that the actor can accept."""
     if not contexts:
         return set()
-    campus_ids = set(
-        await session.exec(
-            select(MembershipCampus.campus_id).where(MembershipCampus.membership_id == actor.id)
-        )
-    )
+    campus_ids = (await load_campus_ids(session, [actor.id]))[actor.id]
     campus_contexts = [context for context in contexts if context.campus.id in campus_ids]
     refusals = await find_refusals(session, actor, campus_contexts)
     return {

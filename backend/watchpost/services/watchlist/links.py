@@ -6,6 +6,7 @@ from watchpost.database import Session
 from watchpost.models.audit import AuditAction
 from watchpost.models.incidents import Incident
 from watchpost.models.watchlist import IncidentSubjectLink, WatchSubject
+from watchpost.realtime.emit import emit_leader_data_changed
 from watchpost.schemas.base import Topic
 from watchpost.schemas.watchlist import SubjectLinkRead
 from watchpost.services.actor import Actor
@@ -14,7 +15,6 @@ from watchpost.services.incidents.access import get_report_or_draft
 from watchpost.services.incidents.reports import build_audit_label
 from watchpost.services.records import get_record
 from watchpost.services.watchlist.reads import build_subject_summaries
-from watchpost.services.watchlist.subjects import emit_to_leaders
 
 
 async def read_link(session: Session, actor: Actor, incident_id: UUID) -> SubjectLinkRead:
@@ -58,4 +58,4 @@ async def _record_change(
 ) -> None:
     record_audit_entry(session, actor, action, subject_id, build_audit_label(incident))
     if incident.snapshot:
-        await emit_to_leaders(session, actor.church.id, Topic.WATCHLIST, Topic.INCIDENTS)
+        await emit_leader_data_changed(session, actor.church.id, Topic.WATCHLIST, Topic.INCIDENTS)

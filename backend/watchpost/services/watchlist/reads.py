@@ -1,10 +1,8 @@
 """Listing and viewing subjects. Audit entries name a subject by id only."""
 
 from collections.abc import Sequence
-from datetime import datetime
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlmodel import col, or_, select
 
 from watchpost.database import Session
@@ -22,16 +20,14 @@ from watchpost.services.actor import Actor
 from watchpost.services.audit import record_audit_entry
 from watchpost.services.incidents.access import match_readable_reports
 from watchpost.services.incidents.lists import load_summaries
-from watchpost.services.pagination import Ordering, PageRequest, fetch_page
+from watchpost.services.pagination import TIME_KEY_ADAPTER, Ordering, PageRequest, fetch_page
 from watchpost.services.people import load_people
 from watchpost.services.records import get_record
 from watchpost.services.search import match_keywords
 from watchpost.services.watchlist.photos import build_signed_url, load_photos
 
 _ORDERING = Ordering(
-    [col(WatchSubject.updated_at), col(WatchSubject.id)],
-    TypeAdapter(tuple[datetime, UUID]),
-    is_descending=True,
+    [col(WatchSubject.updated_at), col(WatchSubject.id)], TIME_KEY_ADAPTER, is_descending=True
 )
 
 

@@ -2,17 +2,13 @@
 
 from uuid import UUID
 
-from sqlmodel import col
-
 from watchpost.clock import get_now
 from watchpost.database import Session
 from watchpost.errors import IdConflictError
 from watchpost.models.audit import AuditAction
-from watchpost.models.members import LEADER_ROLES, Membership
 from watchpost.models.watchlist import SubjectStatus, WatchNote, WatchSubject
-from watchpost.realtime.emit import emit_to_members
+from watchpost.realtime.emit import emit_leader_data_changed
 from watchpost.schemas.base import Topic
-from watchpost.schemas.realtime import DataChanged
 from watchpost.schemas.watchlist import SubjectCreate, SubjectNoteCreate, SubjectRead, SubjectUpdate
 from watchpost.services.actor import Actor
 from watchpost.services.records import find_retried_create, get_record
@@ -84,19 +80,10 @@ async def create_note(
     return await _record_change(session, actor, subject, AuditAction.SUBJECT_NOTE_ADDED)
 
 
-async def emit_to_leaders(session: Session, church_id: UUID, *topics: Topic) -> None:
-    await emit_to_members(
-        session,
-        DataChanged(topics=list(topics)),
-        col(Membership.church_id) == church_id,
-        col(Membership.role).in_(LEADER_ROLES),
-    )
-
-
 async def _record_change(
     session: Session, actor: Actor, subject: WatchSubject, action: AuditAction
 ) -> SubjectRead:
     subject.updated_at = get_now()
     subject.search_vector = build_search_vector(subject.alias, subject.description)
-    await emit_to_leaders(session, actor.church.id, Topic.WATCHLIST)
+    await emit_leader_data_changed(session, actor.church.id, Topic.WATCHLIST)
     return await build_audited_subject(session, actor, subject, action)
