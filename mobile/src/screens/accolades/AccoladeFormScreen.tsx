@@ -88,7 +88,7 @@ function AccoladeForm({ accolade }: { accolade: AccoladeRead | undefined }) {
       return
     }
     // Unsaved edits would raise the leave prompt after the deletion.
-    form.reset()
+    form.reset(undefined, { keepDirtyValues: false })
     if (await deleteAccolade.perform({ path: { accolade_id: id } })) {
       showSuccessToast(t('accolades.form.deleted', { name }))
       navigation.goBack()

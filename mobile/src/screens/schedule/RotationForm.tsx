@@ -60,7 +60,7 @@ export function RotationForm({ event, shift, teammates }: RotationFormProps) {
       return
     }
     // Unsaved edits end with the rotation, so leaving must not ask about them.
-    form.reset()
+    form.reset(undefined, { keepDirtyValues: false })
     if (await deleteRotation.perform({ path })) {
       navigation.goBack()
       showSuccessToast(t('schedule.rotation.stopped'))
