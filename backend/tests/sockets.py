@@ -25,8 +25,8 @@ async def serve_app(app: FastAPI) -> AsyncIterator[str]:
 class RecordingSocket:
     """A Socket.IO client that keeps each event that it receives."""
 
-    def __init__(self) -> None:
-        self.client = socketio.AsyncClient(reconnection=False, handle_sigint=False)
+    def __init__(self, *, reconnection: bool = False) -> None:
+        self.client = socketio.AsyncClient(reconnection=reconnection, handle_sigint=False)
         self.events: list[tuple[str, Any]] = []
         self.client.on("*", lambda name, payload: self.events.append((name, payload)))
 
@@ -48,8 +48,10 @@ class SocketConnector:
         self._default_url = default_url
         self._sockets: list[RecordingSocket] = []
 
-    async def connect(self, token: str | None, url: str | None = None) -> RecordingSocket:
-        socket = RecordingSocket()
+    async def connect(
+        self, token: str | None, url: str | None = None, *, reconnection: bool = False
+    ) -> RecordingSocket:
+        socket = RecordingSocket(reconnection=reconnection)
         self._sockets.append(socket)
         await socket.client.connect(
             url or self._default_url,

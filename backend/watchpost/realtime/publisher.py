@@ -1,8 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-import socketio
-
+from watchpost.realtime.redis_manager import RedisManager
 from watchpost.schemas.base import ServerEvent
 from watchpost.settings import Settings
 
@@ -14,11 +13,7 @@ class SocketPublisher:
     """
 
     def __init__(self, settings: Settings) -> None:
-        self.manager = socketio.AsyncRedisManager(
-            settings.redis_url,
-            channel=f"{settings.redis_namespace}:socketio",
-            redis_options={"socket_connect_timeout": 2},
-        )
+        self.manager = RedisManager(settings)
 
     async def publish_event(self, device_session_ids: Collection[UUID], event: ServerEvent) -> None:
         # python-socketio treats an empty room list as a broadcast to every client.

@@ -10,6 +10,7 @@ from starlette.types import ASGIApp
 from watchpost.errors import ApiError, InternalError, InvalidInputError
 from watchpost.logs import log_exception
 from watchpost.realtime.client_events import CLIENT_EVENTS, ClientEvent
+from watchpost.realtime.connections import ConnectionTracker
 from watchpost.runtime import Runtime
 from watchpost.schemas.base import Schema
 from watchpost.schemas.errors import ErrorRead
@@ -61,7 +62,11 @@ def create_socket_app(runtime: Runtime) -> ASGIApp:
     server.on("connect", handle_connect)
     for event in CLIENT_EVENTS:
         server.on(event.name, partial(handle_event, event))
-    socket_app: ASGIApp = socketio.ASGIApp(server, socketio_path=None)
+    socket_app = ConnectionTracker(socketio.ASGIApp(server, socketio_path=None))
+    # Events may have been lost. The app refetches everything when it reconnects.
+    runtime.socket_publisher.manager.on_resubscribe = lambda: runtime.start_background_task(
+        socket_app.close_connections()
+    )
     return socket_app
 
 
