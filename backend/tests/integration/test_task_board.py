@@ -80,14 +80,14 @@ async def test_order_survives_more_moves_into_one_gap_than_it_can_be_halved(team
         assert await list_column_titles(team.member, "todo") == list(expected)
 
 
-async def test_order_matches_a_list_model_after_random_moves(team, monkeypatch):
+async def test_order_matches_a_list_model_after_thousands_of_moves(team, monkeypatch):
     # A small step exhausts gaps often.
     monkeypatch.setattr("watchpost.services.tasks.positions.POSITION_STEP", 4)
     tasks = await create_column(team.member, "ABCDEFGHIJKL")
     expected = {"todo": sorted(tasks), "in_progress": [], "done": []}
     generator = random.Random(0)
 
-    for move_index in range(1, 301):
+    for move_index in range(1, 2001):
         title, status = generator.choice(sorted(tasks)), generator.choice(STATUSES)
         next(column for column in expected.values() if title in column).remove(title)
         index = generator.randint(0, len(expected[status]))
@@ -95,7 +95,7 @@ async def test_order_matches_a_list_model_after_random_moves(team, monkeypatch):
         expected[status].insert(index, title)
         await move_task(team.member, tasks[title], status, after=neighbor)
 
-        if move_index % 5 == 0:
+        if move_index % 20 == 0:
             board = await team.member.get_json("/tasks/board")
             titles = [[task["title"] for task in column["items"]] for column in board["columns"]]
             assert titles == list(expected.values())
