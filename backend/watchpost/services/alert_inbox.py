@@ -65,6 +65,7 @@ async def mark_alerts_read(
             *conditions,
         )
         .values(read_at=get_now())
+        .execution_options(synchronize_session=False)
     )
     if result.rowcount:
         await emit_own_data_changed(session, actor.id, Topic.ALERTS)

@@ -15,11 +15,15 @@ from watchpost.models.members import LEADER_ROLES, Membership, MembershipCampus,
 from watchpost.schemas.members import PersonRead, TeammateRead
 from watchpost.services.actor import Actor
 from watchpost.services.records import get_records
-from watchpost.services.statements import IDS, NamedRow
+from watchpost.services.statements import CHURCH_ID, IDS, NamedRow
 
 _PEOPLE_STATEMENT = select(Membership.id, Membership.name, Membership.photo_id).where(
     Membership.id == any_(IDS)
 )
+_ACTIVE_IDS_STATEMENT = select(Membership.id).where(
+    Membership.church_id == CHURCH_ID, Membership.status == MembershipStatus.ACTIVE
+)
+_ACTIVE_LEADER_IDS_STATEMENT = _ACTIVE_IDS_STATEMENT.where(col(Membership.role).in_(LEADER_ROLES))
 
 
 class PersonColumns(Bundle[PersonRead | None]):
@@ -97,14 +101,10 @@ async def list_teammates(session: Session, actor: Actor) -> list[TeammateRead]:
 async def list_active_member_ids(
     session: Session, church_id: UUID, *, campus_id: UUID | None = None, leaders_only: bool = False
 ) -> list[UUID]:
-    statement = select(Membership.id).where(
-        Membership.church_id == church_id, Membership.status == MembershipStatus.ACTIVE
-    )
+    statement = _ACTIVE_LEADER_IDS_STATEMENT if leaders_only else _ACTIVE_IDS_STATEMENT
     if campus_id:
         statement = statement.join(MembershipCampus).where(MembershipCampus.campus_id == campus_id)
-    if leaders_only:
-        statement = statement.where(col(Membership.role).in_(LEADER_ROLES))
-    return list(await session.exec(statement))
+    return list(await session.exec(statement, params={"church_id": church_id}))
 
 
 async def load_campus_ids(

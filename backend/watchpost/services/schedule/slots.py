@@ -9,7 +9,7 @@ from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, func
+from sqlalchemy import ColumnElement, ScalarSelect, any_, func
 from sqlmodel import col, select
 
 from watchpost.clock import get_now
@@ -18,8 +18,31 @@ from watchpost.errors import ApiError, NotFoundError
 from watchpost.models.schedule import AssignmentState, Event, Shift, ShiftAssignment
 from watchpost.services.actor import Actor
 from watchpost.services.records import acquire_lock
+from watchpost.services.statements import CHURCH_ID, IDS
 
 IS_UNDECLINED = col(ShiftAssignment.state) != AssignmentState.DECLINED
+
+_ASSIGNMENTS_STATEMENT = (
+    select(ShiftAssignment)
+    .where(ShiftAssignment.shift_id == any_(IDS))
+    .order_by(col(ShiftAssignment.created_at), col(ShiftAssignment.id))
+    .execution_options(populate_existing=True)
+)
+_SHIFTS_STATEMENT = (
+    select(Shift, Event)
+    .join(Event)
+    .where(Event.church_id == CHURCH_ID)
+    .order_by(col(Event.starts_at), col(Event.id), col(Shift.position), col(Shift.id))
+    .execution_options(populate_existing=True)
+)
+_SHIFTS_BY_ID_STATEMENT = _SHIFTS_STATEMENT.where(Shift.id == any_(IDS))
+_LOCK_STATEMENT = (
+    select(Shift.id)
+    .join(Event)
+    .where(Event.church_id == CHURCH_ID)
+    .order_by(col(Shift.id))
+    .with_for_update(key_share=True, of=Shift)
+)
 
 
 class ShiftFullError(ApiError):
@@ -88,12 +111,7 @@ async def load_assignments(
     session: Session, shift_ids: Collection[UUID]
 ) -> defaultdict[UUID, list[ShiftAssignment]]:
     """Load assignments in every state, oldest first, by shift id."""
-    assignments = await session.exec(
-        select(ShiftAssignment)
-        .where(col(ShiftAssignment.shift_id).in_(shift_ids))
-        .order_by(col(ShiftAssignment.created_at), col(ShiftAssignment.id))
-        .execution_options(populate_existing=True)
-    )
+    assignments = await session.exec(_ASSIGNMENTS_STATEMENT, params={"ids": list(shift_ids)})
     assignments_by_shift_id = defaultdict(list)
     for assignment in assignments:
         assignments_by_shift_id[assignment.shift_id].append(assignment)
@@ -104,13 +122,7 @@ async def load_shifts(
     session: Session, church_id: UUID, *conditions: ColumnElement[bool]
 ) -> list[ScheduledShift]:
     """Load the church's shifts, earliest first. `conditions` may use `Shift` and `Event`."""
-    rows = await session.exec(
-        select(Shift, Event)
-        .join(Event)
-        .where(Event.church_id == church_id, *conditions)
-        .order_by(col(Event.starts_at), col(Event.id), col(Shift.position), col(Shift.id))
-        .execution_options(populate_existing=True)
-    )
+    rows = await session.exec(_SHIFTS_STATEMENT.where(*conditions), params={"church_id": church_id})
     return [ScheduledShift(shift, event) for shift, event in rows]
 
 
@@ -118,15 +130,13 @@ async def lock_shifts(
     session: Session, church_id: UUID, *conditions: ColumnElement[bool]
 ) -> list[ScheduledShift]:
     """Like `load_shifts`, with row locks taken in id order. Call it once per transaction."""
-    shift_ids = await session.exec(
-        select(Shift.id)
-        .join(Event)
-        .where(Event.church_id == church_id, *conditions)
-        .order_by(col(Shift.id))
-        .with_for_update(key_share=True, of=Shift)
-    )
+    parameters = {"church_id": church_id}
+    shift_ids = await session.exec(_LOCK_STATEMENT.where(*conditions), params=parameters)
     # A second statement sees the event as the previous lock holder committed it.
-    return await load_shifts(session, church_id, col(Shift.id).in_(shift_ids.all()))
+    rows = await session.exec(
+        _SHIFTS_BY_ID_STATEMENT, params={**parameters, "ids": shift_ids.all()}
+    )
+    return [ScheduledShift(shift, event) for shift, event in rows]
 
 
 async def get_shift(
