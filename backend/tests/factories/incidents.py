@@ -36,7 +36,8 @@ async def submit_report(
     team: Team, author: ApiClient, incident_id: str | None = None, **fields: Any
 ) -> dict[str, Any]:
     path = f"/incidents/{incident_id or generate_id()}/submit"
-    return await author.post_json(path, build_save(team, **fields))
+    submission = await author.post_json(path, build_save(team, **fields))
+    return await author.get_json(f"/incidents/{submission['id']}")
 
 
 async def add_follow_up(

@@ -34,6 +34,15 @@ async def list_alerted_ids(team, title_prefix):
     return sorted(str(alert.membership_id) for alert in alerts)
 
 
+async def test_submit_answers_with_the_id_and_the_number(team):
+    incident_id = generate_id()
+
+    response = await send_submit(team, incident_id)
+
+    number = f"{team.church.get_today().year}-001"
+    assert response.json() == {"id": incident_id, "number": number}
+
+
 async def test_follow_up_shows_below_the_unchanged_report(team):
     submitted = await submit_report(team, team.member)
 

@@ -32,6 +32,7 @@ from watchpost.schemas.incidents import (
     Revision,
     Severity,
     SharingImpactRead,
+    SubmissionRead,
 )
 from watchpost.services.incidents import (
     access,
@@ -137,7 +138,7 @@ async def submit_incident(
     caller: SignedInCaller,
     incident_id: UUID,
     body: IncidentSave,
-) -> IncidentRead:
+) -> SubmissionRead:
     """Needs no earlier save. After another phone's conflicting edit, the report has a new id."""
     device_id = caller.device_session.id
     return await submission.submit_incident(session, actor, device_id, incident_id, body)

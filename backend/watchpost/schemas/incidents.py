@@ -73,6 +73,11 @@ class DraftSaveRead(Schema):
     revision: int = Field(description="The baseRevision of the next save.")
 
 
+class SubmissionRead(Schema):
+    id: UUID = Field(description="A new id if another phone had changed the draft.")
+    number: str
+
+
 class IncidentShiftRead(Schema):
     id: UUID
     role_name: str

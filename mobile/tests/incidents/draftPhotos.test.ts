@@ -11,8 +11,8 @@ import {
   listSaves,
   listStoredDrafts,
   listSubmissions,
-  REPORT,
   runOutbox,
+  SUBMISSION,
   SUBMIT_PATH,
 } from './support'
 
@@ -47,7 +47,7 @@ beforeEach(async () => {
   services = await signIn(await launchServices(state, { fileStore }))
   fakeServer.onPut(DRAFT_PATH).reply(acceptSave)
   fakeServer.onPost(MEDIA_PATH).reply(201, {})
-  fakeServer.onPost(SUBMIT_PATH).reply(200, REPORT)
+  fakeServer.onPost(SUBMIT_PATH).reply(200, SUBMISSION)
   draftId = (await createDraft(services)).id
 })
 
@@ -104,7 +104,7 @@ test('a retry after photo_missing uploads the photo again', async () => {
   await submitDraft(services, draftId)
   await runOutbox()
 
-  fakeServer.onPost(SUBMIT_PATH).reply(200, REPORT)
+  fakeServer.onPost(SUBMIT_PATH).reply(200, SUBMISSION)
   await retryDraft(services, draftId)
   await runOutbox()
 

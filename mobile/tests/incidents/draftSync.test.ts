@@ -17,8 +17,8 @@ import {
   listStoredDrafts,
   listSubmissions,
   readBody,
-  REPORT,
   runOutbox,
+  SUBMISSION,
   SUBMIT_PATH,
 } from './support'
 
@@ -190,7 +190,7 @@ describe('submitting', () => {
     await runOutbox()
     expect(await listStoredDrafts(services)).toMatchObject([{ intent: 'submit' }])
 
-    fakeServer.onPost(SUBMIT_PATH).reply(200, REPORT)
+    fakeServer.onPost(SUBMIT_PATH).reply(200, SUBMISSION)
     await restartApp()
     await runOutbox()
 
@@ -199,7 +199,7 @@ describe('submitting', () => {
   })
 
   test('a late autosave does not change a submitted report', async () => {
-    fakeServer.onPost(SUBMIT_PATH).reply(200, REPORT)
+    fakeServer.onPost(SUBMIT_PATH).reply(200, SUBMISSION)
     const draft = await createDraft(services, 'Reviewed')
     await submitDraft(services, draft.id)
 

@@ -9,7 +9,7 @@ import { fakeServer, matchPath } from '../support/fakeServer'
 
 export const DRAFT_PATH = matchPath('/incidents/[^/]+/draft')
 export const SUBMIT_PATH = matchPath('/incidents/[^/]+/submit')
-export const REPORT = { id: 'report-1', snapshot: { number: '2027-004' } }
+export const SUBMISSION = { id: 'report-1', number: '2027-004' }
 
 export function readBody(request: AxiosRequestConfig): IncidentSave {
   return JSON.parse(request.data)

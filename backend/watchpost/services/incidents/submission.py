@@ -15,9 +15,9 @@ from watchpost.models.incidents import SEVERITY_NAMES, Incident, IncidentState
 from watchpost.schemas.alerts import AlertContent
 from watchpost.schemas.incidents import (
     MIN_NARRATIVE_LENGTH,
-    IncidentRead,
     IncidentSave,
     IncidentSnapshot,
+    SubmissionRead,
 )
 from watchpost.services.actor import Actor
 from watchpost.services.alerts import create_alerts
@@ -25,7 +25,6 @@ from watchpost.services.incidents import drafts
 from watchpost.services.incidents.access import emit_report_changed
 from watchpost.services.incidents.form import read_shift
 from watchpost.services.incidents.photos import load_uploaded_photos
-from watchpost.services.incidents.reports import build_report
 from watchpost.services.incidents.titles import (
     CATEGORY_NAMES,
     build_display_title,
@@ -58,7 +57,7 @@ class PhotoMissingError(ApiError):
 
 async def submit_incident(
     session: Session, actor: Actor, device_id: UUID, incident_id: UUID, request: IncidentSave
-) -> IncidentRead:
+) -> SubmissionRead:
     """Freeze the request's content, which is what the author reviewed, never another phone's."""
     editor = drafts.Editor(device_id, request.base_revision)
     content = await drafts.resolve_content(session, actor, request.content)
@@ -75,7 +74,7 @@ async def submit_incident(
             snapshot = await freeze_draft(session, actor, incident, get_now())
         await _alert_leaders(session, actor, incident, snapshot)
         await emit_report_changed(session, actor.church, incident)
-    return await build_report(session, actor, incident)
+    return SubmissionRead.model_validate(incident)
 
 
 async def freeze_draft(

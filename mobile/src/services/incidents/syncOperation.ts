@@ -119,7 +119,7 @@ async function sendSubmission(sent: Draft, context: SendContext): Promise<void> 
   await updateAfterReply(sent.id, context, async (draft) => {
     recordSubmission(draft.id, report.id)
     await eraseDraft(services, draft)
-    showSuccessToast(t('incidents.sent', { number: report.snapshot.number }))
+    showSuccessToast(t('incidents.sent', { number: report.number }))
   })
   void invalidateTopics(services.queryClient, ['incidents'])
 }
